@@ -1,0 +1,33 @@
+import { loginSchema, profileChangeSchema, refreshSchema } from '@maplehound/rules/schemas/account';
+import { endSessions, refreshSession, startSession } from './sessions.js';
+import { redeemCode, sendCode, spendCodeAllowance } from './signInCodes.js';
+import { accountFor, changeAccount, showAccount } from './users.js';
+
+export const accountRoutes = {
+  'POST /auth/login': {
+    access: 'public',
+    input: loginSchema,
+    async run(ctx, { input, request }) {
+      const attempt = { ...input, audience: 'user', networkAddress: request.ip };
+      if (input.code) {
+        await redeemCode(ctx, attempt);
+        return startSession(ctx, await accountFor(ctx, input.email));
+      }
+      await spendCodeAllowance(ctx, attempt);
+      await sendCode(ctx, attempt);
+      return { sent: true };
+    },
+  },
+  'POST /auth/refresh': {
+    access: 'public',
+    input: refreshSchema,
+    run: (ctx, { input }) => refreshSession(ctx, input.refreshToken),
+  },
+  'POST /auth/logout': { access: 'user', run: (ctx, { user }) => endSessions(ctx, user.id, user.sessionId) },
+  'GET /me': { access: 'user', run: (ctx, { user }) => showAccount(ctx, user.id) },
+  'PATCH /me': {
+    access: 'user',
+    input: profileChangeSchema,
+    run: (ctx, { user, input }) => changeAccount(ctx, user.id, input),
+  },
+};

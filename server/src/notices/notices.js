@@ -1,0 +1,16 @@
+import { EVENTS } from '@maplehound/rules/events';
+import { publicName } from '@maplehound/rules/names';
+import { publish } from '../core/live.js';
+import { NOTICE_KINDS } from './kinds.js';
+
+/** Stores a notice, to be listed in the app and e-mailed. `details` must name nobody: use `personId`. */
+export async function addNotice(tx, userId, kind, { bookingId, personId, details } = {}) {
+  const now = tx.clock.now();
+  const [{ id }] = await tx
+    .db('notices')
+    .insert({ userId, kind, bookingId, personId, details, createdAt: now, emailDueAt: now }, 'id');
+  await publish(tx, EVENTS.noticeNew, [userId], { id, kind });
+}
+
+export const wordNotice = ({ userId, kind, details }, { booking, personName }) =>
+  NOTICE_KINDS[kind]({ userId, details, booking, person: publicName(personName) });

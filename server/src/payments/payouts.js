@@ -1,0 +1,77 @@
+import { providerEarnings } from '@maplehound/rules/prices';
+import { HOUR, MINUTE, later } from '@maplehound/rules/time';
+import { lockBooking } from '../bookings/records.js';
+import { inTransaction } from '../core/database.js';
+import { workThroughDue } from '../core/sweeper.js';
+import { addNotice } from '../notices/notices.js';
+import { rememberPayoutAccount } from '../providers/profiles.js';
+import { hasOpenTicket } from '../tickets/systemTickets.js';
+import { openOperation, operationsOf } from './operations.js';
+import { askProcessor } from './processor.js';
+
+const PAID_AFTER = 48 * HOUR;
+const RECHECK_MS = 10 * MINUTE;
+
+/** Keeps the payout of a locked, finished booking equal to what its provider has earned. */
+export async function settleEarnings(tx, booking) {
+  const amountCents = booking.confirmedAt ? providerEarnings(booking) : 0;
+  if (amountCents === 0) {
+    await tx.db('payouts').where({ bookingId: booking.id }).delete();
+    return;
+  }
+  const dueAt = later(booking.closedAt, PAID_AFTER);
+  await tx
+    .db('payouts')
+    .insert({
+      bookingId: booking.id,
+      providerId: booking.providerId,
+      amountCents,
+      earnedAt: booking.closedAt,
+      dueAt,
+      nextCheckAt: dueAt,
+    })
+    .onConflict('bookingId')
+    .merge(['amountCents']);
+}
+
+/** A payout that has no bank, an open ticket or another operation under way waits for its next check. */
+async function payIfClear(ctx, { bookingId, providerId }) {
+  const bank = await askProcessor(ctx, 'findBankAccount', { providerId });
+  if (!bank) return;
+  await rememberPayoutAccount(ctx, providerId, bank.id);
+
+  await inTransaction(ctx, async (tx) => {
+    await lockBooking(tx, bookingId);
+    const isBusy = (await operationsOf(tx, bookingId)).some((operation) => operation.status === 'pending');
+    if (isBusy || (await hasOpenTicket(tx, bookingId))) return;
+    const [payout] = await tx
+      .db('payouts')
+      .where({ bookingId, status: 'pending' })
+      .update({ nextCheckAt: null }, '*');
+    if (payout)
+      await openOperation(tx, bookingId, {
+        kind: 'payout',
+        amountCents: payout.amountCents,
+        target: bank.id,
+      });
+  });
+}
+
+export async function recordPayoutAnswer(tx, booking, { status, amountCents, declineMessage }) {
+  const isPaid = status === 'approved';
+  await tx
+    .db('payouts')
+    .where({ bookingId: booking.id })
+    .update(
+      isPaid
+        ? { status: 'paid', paidAt: tx.clock.now() }
+        : { status: 'failed', failureReason: declineMessage },
+    );
+  await addNotice(tx, booking.providerId, isPaid ? 'payoutSent' : 'payoutFailed', {
+    bookingId: booking.id,
+    details: { amountCents },
+  });
+}
+
+export const sweepPayouts = (ctx) =>
+  workThroughDue(ctx, { table: 'payouts', column: 'nextCheckAt', retryMs: RECHECK_MS }, payIfClear);
