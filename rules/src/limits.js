@@ -7,3 +7,4 @@ export const PAGE_SIZE = 20;
 export const MAX_DOGS_PER_BOOKING = 4;
 export const MAX_DOGS_PER_OWNER = 20;
 export const MAX_MONTHS_AHEAD = 12;
+export const MAX_DOG_AGE_YEARS = 30;

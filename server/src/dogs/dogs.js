@@ -1,4 +1,4 @@
-import { MAX_DOGS_PER_OWNER } from '@maplehound/rules/limits';
+import { MAX_DOGS_PER_OWNER, MAX_DOG_AGE_YEARS } from '@maplehound/rules/limits';
 import { addMonths } from '@maplehound/rules/time';
 import { lockUser } from '../accounts/users.js';
 import { activeBookingsWithDogs } from '../bookings/records.js';
@@ -8,8 +8,6 @@ import { conflict, invalid, notFound } from '../core/errors.js';
 import { localDate } from '../core/zones.js';
 import { photoLinks } from '../photos/links.js';
 import { requireOwnPhotos } from '../photos/photos.js';
-
-const OLDEST_YEARS = 30;
 
 const selectDogs = prepared('select * from dogs where owner_id = :ownerId order by name, id');
 const presentDog = (ctx, { photoId, ...dog }) => ({ ...dog, photo: photoLinks(ctx, photoId) });
@@ -26,8 +24,8 @@ export async function requireOwnDogs(ctx, ownerId, dogIds) {
 async function checkDog(ctx, owner, { birthDate, photoId }) {
   const today = localDate(ctx.clock.now(), (await findCity(ctx, owner.city)).timeZone);
   if (birthDate > today) throw invalid({ birthDate: 'The birth date can’t be in the future.' });
-  if (birthDate < addMonths(today, -12 * OLDEST_YEARS))
-    throw invalid({ birthDate: `The birth date must be in the last ${OLDEST_YEARS} years.` });
+  if (birthDate < addMonths(today, -12 * MAX_DOG_AGE_YEARS))
+    throw invalid({ birthDate: `The birth date must be in the last ${MAX_DOG_AGE_YEARS} years.` });
   await requireOwnPhotos(ctx, owner.id, { photoId });
 }
 

@@ -1,0 +1,2 @@
+export const createEmergencyTicket = (http, bookingId) =>
+  http.post('/tickets', { priority: 'emergency', bookingId });

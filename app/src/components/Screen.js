@@ -1,0 +1,73 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../styles/layout';
+import { colours, space } from '../styles/theme';
+import { OfflineStrip } from './OfflineStrip';
+import { QueryState } from './QueryState';
+import { TopBar } from './TopBar';
+
+/**
+ * The root layout of every screen: safe area, keyboard avoidance, and scrolling unless `scroll` is false.
+ * `header` and `footer` are fixed. With `query`, `children` may be a function of `query.data`, and the
+ * OfflineStrip shows that data's age. `strip` replaces the OfflineStrip. With no `children`, it shows the
+ * loading or error state of `query`.
+ */
+export function Screen({
+  title,
+  actions,
+  onBack,
+  header,
+  strip,
+  footer,
+  query,
+  scroll = true,
+  fullWidth,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const isTab = navigation?.getState().type === 'tab';
+  const goBack = onBack ?? (navigation && !isTab ? navigation.goBack : undefined);
+  const dependsOnQuery = typeof children === 'function' || children === undefined;
+  const content = dependsOnQuery ? <QueryState query={query}>{children}</QueryState> : children;
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[{ paddingTop: insets.top }, title && styles.top]}>
+        <View style={!fullWidth && layout.column}>
+          {title && <TopBar title={title} onBack={goBack} actions={actions} />}
+          {header}
+        </View>
+      </View>
+      {strip ?? <OfflineStrip query={query} />}
+      <View style={[layout.fill, !footer && { paddingBottom: bottomInset }]}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.column, layout.padded]}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+      </View>
+      {footer && (
+        <View style={[styles.bottom, { paddingBottom: bottomInset }]}>
+          <View style={[layout.column, styles.footer]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colours.page },
+  top: { backgroundColor: colours.card, borderBottomWidth: 1, borderColor: colours.divider },
+  bottom: { backgroundColor: colours.card, borderTopWidth: 1, borderColor: colours.divider },
+  footer: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+});

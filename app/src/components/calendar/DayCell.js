@@ -1,0 +1,53 @@
+import { dayNumber, formatFullDate } from '@maplehound/rules/format';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { colours, sizes, tones } from '../../styles/theme';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { DAY_MARKS } from './dayMarks';
+
+export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
+  const isOutOfBounds = date < min || date > max;
+  const mark = !isOutOfBounds && DAY_MARKS[getMark?.(date)];
+  const isRangeEnd = date === range.from || date === range.to;
+  const isInRange = range.from < range.to && date >= range.from && date <= range.to;
+  const { ink, ground } = isRangeEnd ? tones.solid : (!isInRange && mark) || {};
+  const label = [formatFullDate(date), mark?.label?.toLowerCase(), (isRangeEnd || isInRange) && 'selected']
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={isOutOfBounds || !onPressDay}
+      onPress={() => onPressDay(date)}
+      style={[layout.centre, styles.cell, isOutOfBounds && styles.outside]}
+    >
+      {isInRange && (
+        <View
+          style={[styles.band, date === range.from && styles.bandStart, date === range.to && styles.bandEnd]}
+        />
+      )}
+      <View style={[layout.centre, styles.disc, { backgroundColor: ground }]}>
+        <Text
+          variant={isRangeEnd ? 'strong' : 'body'}
+          colour={ink}
+          maxFontSizeMultiplier={1.3}
+          style={mark?.hasStrikethrough && styles.struck}
+        >
+          {dayNumber(date)}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignSelf: 'stretch', height: sizes.touch },
+  outside: { opacity: 0.3 },
+  disc: { width: 36, height: 36, borderRadius: 18 },
+  band: { position: 'absolute', top: 4, bottom: 4, left: 0, right: 0, backgroundColor: colours.stone },
+  bandStart: { left: '50%' },
+  bandEnd: { right: '50%' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,8 @@
+import { colours, tones } from '../../styles/theme';
+
+export const DAY_MARKS = {
+  open: { label: 'Available', ...tones.good },
+  closed: { label: 'Unavailable', ink: colours.quiet, ground: 'transparent', hasStrikethrough: true },
+  blocked: { label: 'Blocked', ...tones.over, hasStrikethrough: true },
+  booked: { label: 'Booked', ink: colours.onDark, ground: tones.info.ink },
+};

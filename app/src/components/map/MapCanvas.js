@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState } from 'react';
+import GoogleMap, { Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
+import { layout } from '../../styles/layout';
+import { colours } from '../../styles/theme';
+
+const EDGE_PADDING = { top: 40, right: 40, bottom: 40, left: 40 };
+const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+export default function MapCanvas({ south, north, west, east, lines, pins, onPress, onMove }) {
+  const map = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+  const [width, setWidth] = useState(0);
+
+  // fitToCoordinates is a no-op before onMapReady and onLayout.
+  useEffect(() => {
+    if (isReady && width)
+      map.current.fitToCoordinates(
+        [
+          { lat: south, lng: west },
+          { lat: north, lng: east },
+        ].map(toCoordinate),
+        { edgePadding: EDGE_PADDING },
+      );
+  }, [isReady, width, south, north, west, east]);
+
+  function handleRegionChange({ latitude, longitude, latitudeDelta, longitudeDelta }) {
+    const bounds = [
+      longitude - longitudeDelta / 2,
+      latitude - latitudeDelta / 2,
+      longitude + longitudeDelta / 2,
+      latitude + latitudeDelta / 2,
+    ];
+    if (width) onMove?.({ zoom: Math.log2((400 * width) / 256 / longitudeDelta), bounds });
+  }
+
+  return (
+    <GoogleMap
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={layout.fill}
+      initialRegion={{
+        latitude: (south + north) / 2,
+        longitude: (west + east) / 2,
+        latitudeDelta: north - south,
+        longitudeDelta: east - west,
+      }}
+      toolbarEnabled={false}
+      rotateEnabled={false}
+      moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={handleRegionChange}
+      onPress={({ nativeEvent: { action, coordinate } }) =>
+        action !== 'marker-press' && onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
+    >
+      {lines.map((line, index) => (
+        <Polyline
+          key={index}
+          coordinates={line.map(toCoordinate)}
+          strokeColor={colours.primary}
+          strokeWidth={5}
+        />
+      ))}
+      {pins.map((pin) => (
+        <Marker
+          key={pin.id}
+          coordinate={toCoordinate(pin)}
+          anchor={CENTRE_ANCHOR}
+          zIndex={pin.raised ? 1 : 0}
+          accessibilityLabel={pin.label}
+          onPress={() => pin.onPress?.()}
+        >
+          {pin.view}
+        </Marker>
+      ))}
+    </GoogleMap>
+  );
+}

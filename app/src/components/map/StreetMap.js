@@ -1,0 +1,46 @@
+import Constants from 'expo-constants';
+import { Suspense, lazy } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colours } from '../../styles/theme';
+
+const MapCanvas = lazy(() => import('./MapCanvas'));
+
+/** False in a phone build with no Google Maps key, where mounting the map would crash Android. */
+export const canShowMap = () =>
+  Platform.OS === 'web' || Boolean(Constants.expoConfig?.extra?.hasMapKey?.[Platform.OS]);
+
+/**
+ * Renders react-native-maps on phones and Leaflet in browsers. Positions are `{ lat, lng }`.
+ * - `fitTo`: positions that define the viewport. The map moves only when their bounds change.
+ * - `lines`: lists of positions.
+ * - `pins`: `{ id, lat, lng, label, view, onPress?, raised? }`, where `view` is an element centred on the position.
+ * - `onPress(position)` and `onMove({ zoom, bounds: [west, south, east, north] })`.
+ */
+export function StreetMap({ label, style, fitTo, lines = [], pins = [], ...props }) {
+  if (!canShowMap()) return null;
+  return (
+    <View role="region" aria-label={label} style={[styles.map, style]}>
+      <Suspense>
+        <MapCanvas {...getBounds(fitTo)} lines={lines} pins={pins} {...props} />
+      </Suspense>
+    </View>
+  );
+}
+
+// About 150 m. It limits the zoom when `fitTo` has a single position.
+const MIN_HALF_SPAN_DEGREES = 0.0014;
+
+function getBounds(positions) {
+  const getRange = (values) => {
+    const [low, high] = [Math.min(...values), Math.max(...values)];
+    const middle = (low + high) / 2;
+    return [Math.min(low, middle - MIN_HALF_SPAN_DEGREES), Math.max(high, middle + MIN_HALF_SPAN_DEGREES)];
+  };
+  const [[south, north], [west, east]] = [
+    getRange(positions.map(({ lat }) => lat)),
+    getRange(positions.map(({ lng }) => lng)),
+  ];
+  return { south, north, west, east };
+}
+
+const styles = StyleSheet.create({ map: { overflow: 'hidden', backgroundColor: colours.stone } });

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { io } from 'socket.io-client';
+import { photoStore } from '../outbox/photoStore';
+import { secureStore } from '../runtime/secureStore';
+import { location } from '../tracking/location';
+
+/** Returns the app's external dependencies, for `startApp`. */
+export function createDeviceServices() {
+  const { apiUrl = '', mapTiles } = Constants.expoConfig.extra;
+  return {
+    apiUrl,
+    mapTiles,
+    openSocket: io,
+    storage: AsyncStorage,
+    secureStore,
+    photoStore,
+    location,
+    /**
+     * The optional Notifier: `{ register({ userId, socket }), onMessage(listener) }`. Both return a cleanup
+     * function. `listener` receives `{ text, bookingId? }`.
+     */
+    notifier: null,
+  };
+}

@@ -1,0 +1,37 @@
+import { stampAt } from '@maplehound/rules/time';
+import {
+  fetchCities,
+  fetchConfig,
+  fetchMe,
+  requestSignInCode,
+  updateMe,
+  verifySignInCode,
+} from '../api/account';
+import { useRuntime } from '../context/runtime';
+import { useNow } from './device';
+import { useApiMutation, useApiQuery } from './server';
+
+export const useMeQuery = () => useApiQuery(['me'], fetchMe);
+/** Returns the signed-in account. It is always defined, because SignedIn mounts screens only after it loads. */
+export const useMe = () => useApiQuery(['me'], fetchMe, { refetchOnMount: false }).data;
+export const useConfig = () => useApiQuery(['config'], fetchConfig).data;
+export const useCities = () => useApiQuery(['cities'], fetchCities);
+
+/** Returns the CityConfig of `cityName` plus `now`, its current local stamp. Undefined while loading. */
+export function useCity(cityName) {
+  const now = useNow();
+  const city = useCities().data?.find((candidate) => candidate.city === cityName);
+  return city && { ...city, now: stampAt(now, city.utcOffsetMinutes) };
+}
+
+export const useUpdateMe = () =>
+  useApiMutation('save your changes', updateMe, (queryClient, me) => queryClient.setQueryData(['me'], me));
+
+export const useRequestSignInCode = () => useApiMutation('sign in', requestSignInCode);
+
+export function useVerifySignInCode() {
+  const { session } = useRuntime();
+  return useApiMutation('sign in', async (http, input) =>
+    session.saveTokens(await verifySignInCode(http, input)),
+  );
+}

@@ -1,0 +1,116 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { refreshTokens, revokeSession } from '../api/account';
+import { createHttp, pingServer } from '../api/http';
+import { getQueryCacheKey } from '../config/storageKeys';
+import { createBatchSender } from '../outbox/batchSender';
+import { createOutbox } from '../outbox/outbox';
+import { createTracker } from '../tracking/tracker';
+import { createAccessCache } from './accessCache';
+import { createConnection } from './connection';
+import { createServerClock } from './serverClock';
+import { createSession } from './session';
+import { createSocketClient } from './socketClient';
+
+// A locked keychain throws. The read is retried when the app next enters the foreground.
+const ignoreKeychainError = () => {};
+
+/** Creates the modules that live outside React, because the location task runs with no screen mounted. */
+export function createRuntime(services) {
+  const { apiUrl, storage, secureStore, photoStore, location } = services;
+  const clock = createServerClock(storage);
+  const accessCache = createAccessCache({ secureStore, clock });
+  const connection = createConnection({ apiUrl, pingServer: () => pingServer(http) });
+  const session = createSession({
+    secureStore,
+    fetchTokens: (refreshToken) => refreshTokens(http, refreshToken),
+    onCleared: (userId) => Promise.all([storage.removeItem(getQueryCacheKey(userId)), accessCache.clear()]),
+  });
+  const http = createHttp({ apiUrl, adapter: services.httpAdapter, session, connection, clock });
+  const socket = createSocketClient({ apiUrl, openSocket: services.openSocket, session });
+
+  const outboxes = new Map();
+  function getOutbox(userId) {
+    if (!outboxes.has(userId)) {
+      const sendBatch = createBatchSender({ userId, http, socket, photoStore });
+      outboxes.set(userId, createOutbox({ userId, storage, photoStore, sendBatch }));
+    }
+    return outboxes.get(userId);
+  }
+  const tracker = createTracker({ location, storage, clock, getOutbox, accessCache });
+
+  function flushOutbox() {
+    const { userId } = session.state.get();
+    if (userId) getOutbox(userId).flush();
+  }
+
+  function handleSessionChange() {
+    const { userId } = session.state.get();
+    socket.setUser(userId);
+    tracker.restoreTracking(userId);
+    flushOutbox();
+  }
+
+  function handleForeground() {
+    session.getTokens().then(handleSessionChange, ignoreKeychainError);
+    accessCache.removeExpired().catch(ignoreKeychainError);
+  }
+
+  function handleSocketConnect() {
+    connection.isOnline.set(true);
+    flushOutbox();
+  }
+
+  function handleOnlineChange(isOnline) {
+    onlineManager.setOnline(isOnline);
+    if (!isOnline) return;
+    socket.reconnectNow();
+    flushOutbox();
+  }
+
+  /** Starts the listeners that only a mounted UI needs. Returns a cleanup function. */
+  function startListeners() {
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') handleForeground();
+    });
+    const cleanups = [
+      () => appStateSubscription.remove(),
+      connection.startMonitoring(),
+      session.state.subscribe(handleSessionChange),
+      socket.on('connect', handleSocketConnect),
+      socket.on('disconnect', connection.checkOnline),
+      connection.isOnline.subscribe(handleOnlineChange),
+      () => socket.setUser(null),
+    ];
+    // Removes react-query's navigator.onLine listener, which would override `connection.isOnline`.
+    onlineManager.setEventListener(() => {});
+    onlineManager.setOnline(connection.isOnline.get());
+    handleForeground();
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }
+
+  /** An explicit sign-out erases the user's data on the device. An expired session keeps its outbox. */
+  async function signOut() {
+    const { userId } = session.state.get();
+    // Offline, the server cannot revoke the tokens. They are still erased from the device.
+    await revokeSession(http).catch(() => {});
+    await tracker.discardWalk();
+    await getOutbox(userId).clear();
+    await session.clearTokens();
+  }
+
+  return {
+    services,
+    clock,
+    connection,
+    session,
+    http,
+    socket,
+    getOutbox,
+    tracker,
+    accessCache,
+    startListeners,
+    signOut,
+  };
+}

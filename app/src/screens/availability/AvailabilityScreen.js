@@ -1,0 +1,3 @@
+import { WalkHoursEditor } from './WalkHoursEditor';
+
+export const AvailabilityScreen = () => <WalkHoursEditor title="Availability" />;

@@ -1,0 +1,26 @@
+import { TextField } from '../../components/forms/TextField';
+import { Strip } from '../../components/Strip';
+
+export const AccessFields = ({ form }) => (
+  <>
+    <TextField
+      form={form}
+      name="address"
+      label="Street address"
+      autoComplete="street-address"
+      autoCapitalize="words"
+    />
+    <TextField
+      form={form}
+      name="accessInstructions"
+      label="Access instructions"
+      hint="A lockbox code, or where to find the key."
+      autoComplete="off"
+      autoCorrect={false}
+      multiline
+    />
+    <Strip icon="lock-outline">
+      These are encrypted. Only your walker sees them, from the match until 2 hours after the walk.
+    </Strip>
+  </>
+);

@@ -1,0 +1,5 @@
+import { BookingDetailScreen } from './BookingDetailScreen';
+
+export const BOOKING_ROUTES = {
+  Booking: { path: 'bookings/:id', component: BookingDetailScreen },
+};
