@@ -1,8 +1,16 @@
-// Calls the real API as one person. The demo walk, the tests and the benchmark all use it.
+const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
-/** Each method resolves to `{ status, body }`. Those under `ok` resolve to the body, and throw on a refusal. */
-export function apiClient(apiUrl, getToken = () => null) {
-  async function send(method, path, body) {
+const bindMethods = (sendRequest) =>
+  Object.fromEntries(
+    HTTP_METHODS.map((method) => [method, (path, body) => sendRequest(method.toUpperCase(), path, body)]),
+  );
+
+/**
+ * An HTTP client for the seed, the demo walk and the tests. Each method resolves to `{ status, body }`. The
+ * methods under `ok` resolve to the body, and throw if the status is 400 or above.
+ */
+export function createApiClient(apiUrl, getToken = () => null) {
+  async function sendRequest(method, path, body) {
     const token = await getToken();
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(`${apiUrl}${path}`, {
@@ -20,19 +28,12 @@ export function apiClient(apiUrl, getToken = () => null) {
     };
   }
 
-  async function insist(method, path, body) {
-    const answer = await send(method, path, body);
-    if (answer.status >= 400)
-      throw new Error(`${method} ${path} answered ${answer.status}: ${answer.body.message}`);
-    return answer.body;
+  async function sendRequestOrThrow(method, path, body) {
+    const response = await sendRequest(method, path, body);
+    if (response.status >= 400)
+      throw new Error(`${method} ${path} returned ${response.status}: ${response.body.message}`);
+    return response.body;
   }
 
-  const methods = (call) =>
-    Object.fromEntries(
-      ['get', 'post', 'put', 'patch', 'delete'].map((method) => [
-        method,
-        (path, body) => call(method.toUpperCase(), path, body),
-      ]),
-    );
-  return { ...methods(send), ok: methods(insist) };
+  return { ...bindMethods(sendRequest), ok: bindMethods(sendRequestOrThrow) };
 }

@@ -38,11 +38,11 @@ export async function startMailServer() {
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
-  const to = (address) => messages.filter((mail) => mail.to === address);
+  const getMessages = (address) => messages.filter((mail) => mail.to === address);
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
-    to,
-    codeFor: (address) => to(address).find((mail) => mail.code)?.code,
+    getMessages,
+    getLatestCode: (address) => getMessages(address).find((mail) => mail.code)?.code,
     setDown: (isDown) => void (state.isDown = isDown),
     close: () => new Promise((resolve) => smtp.close(resolve)),
     pages: express

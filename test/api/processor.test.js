@@ -1,8 +1,8 @@
 import { DAY } from '@maplehound/rules/time';
-import { sharedWorld } from '../helpers/sharedWorld.js';
+import { startSharedBackend } from '../helpers/sharedBackend.js';
 import { testProcessorContract } from '../processorContract.js';
 
-const { processor, clock } = await sharedWorld();
+const { processor, clock } = await startSharedBackend();
 
 testProcessorContract({
   processor,

@@ -1,24 +1,30 @@
 import { io } from 'socket.io-client';
 
-/** A connected socket for a person. `heard` lists what has arrived, and `next` waits for a matching event. */
-export async function connectSocket(world, person, apiUrl = world.apiUrl) {
-  const { accessToken } = await person.tokens();
+/** Connects a socket as `user`. `receivedEvents` collects `{ event, payload }` in arrival order. */
+export async function connectSocket(backend, user, apiUrl = backend.apiUrl) {
+  const { accessToken } = await user.getTokens();
   const socket = io(apiUrl, {
     transports: ['websocket'],
     auth: { token: accessToken },
     reconnection: false,
     forceNew: true,
   });
-  world.onClose(() => socket.close());
-  const heard = [];
-  socket.onAny((event, payload) => heard.push({ event, payload }));
+  backend.onClose(() => socket.close());
+  const receivedEvents = [];
+  socket.onAny((event, payload) => receivedEvents.push({ event, payload }));
   await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+
+  const waitForEvent = (event, predicate = () => true) =>
+    new Promise((resolve) => {
+      socket.on(event, (payload) => {
+        if (predicate(payload)) resolve(payload);
+      });
+    });
 
   return {
     socket,
-    heard,
+    receivedEvents,
+    waitForEvent,
     send: (event, payload) => socket.emitWithAck(event, payload),
-    next: (event, matches = () => true) =>
-      new Promise((resolve) => socket.on(event, (payload) => matches(payload) && resolve(payload))),
   };
 }

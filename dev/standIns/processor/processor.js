@@ -78,7 +78,7 @@ export async function createStandInProcessor({ db, clock, pagesUrl }) {
     },
 
     /** What was really done for a booking, as `{ hold: [cents, …], capture: […], … }`. */
-    async approvedFor(bookingId) {
+    async getApprovedAmounts(bookingId) {
       const amounts = {};
       for (const { kind, amountCents } of await db('processor.entries')
         .where({ bookingId, status: 'approved' })

@@ -20,7 +20,7 @@ export const DEV_SETTINGS = {
 };
 
 /** Ports default to any free one. `hostname` is how clients reach the interface named by `host`. */
-export async function startWorld({
+export async function startBackend({
   databaseUrl,
   clock,
   appUrl,
