@@ -88,6 +88,7 @@ export async function addCareAgent(backend, name = 'Robin Lee') {
 
   return {
     ...agent,
+    createSessionToken: () => startShift(backend.ctx, agent.id),
     get: (path) => send(path, {}),
     post: (path, form, headers) => send(path, { method: 'POST', body: new URLSearchParams(form), headers }),
   };
