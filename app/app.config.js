@@ -30,6 +30,7 @@ module.exports = {
         locationWhenInUsePermission:
           'Maplehound uses your location to find sitters near you, and to record the route while you walk a dog.',
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -30,10 +30,10 @@ function getRates(index) {
   return index % 5 === 4 ? { boarding } : { boarding, daycare: [boardingCents - 1500, 1500] };
 }
 
-function drawHomePhotos({ homeType }, index) {
+function drawHomePhotos({ homeType, walks }, index) {
   const [exterior, livingRoom] = [drawExterior(index, homeType), drawLivingRoom(index)];
   // The scripted walk uploads the last photo. Variant 0 has the coat of the demo owner's dog.
-  const park = drawPark(index === 1 ? 0 : index + 1);
+  const park = drawPark(walks ? 0 : index + 1);
   return homeType === 'apartment' ? [livingRoom, exterior, park] : [exterior, livingRoom, park];
 }
 

@@ -5,7 +5,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** `role` is 'radio', 'checkbox' or 'button'. */
-export function Chip({ label, icon, selected = false, role = 'radio', onPress, accessibilityLabel }) {
+export function Chip({ label, icon, selected = false, role = 'radio', onPress, accessibilityLabel, style }) {
   const colour = selected ? colours.onDark : colours.text;
   return (
     <Tappable
@@ -13,7 +13,7 @@ export function Chip({ label, icon, selected = false, role = 'radio', onPress, a
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
     >
       <Text variant="quiet" colour={colour}>
         {label}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { photoStore } from '../outbox/photoStore';
 import { secureStore } from '../runtime/secureStore';
@@ -7,10 +8,12 @@ import { location } from '../tracking/location';
 
 /** Returns the app's external dependencies, for `startApp`. */
 export function createDeviceServices() {
-  const { apiUrl = '', mapTiles } = Constants.expoConfig.extra;
+  const { apiUrl = '', mapTiles, hasMapKey } = Constants.expoConfig.extra;
   return {
     apiUrl,
     mapTiles,
+    // Mounting a Google map with no key crashes Android. Browsers use Leaflet, which needs no key.
+    isMapAvailable: Platform.OS === 'web' || hasMapKey[Platform.OS],
     openSocket: io,
     storage: AsyncStorage,
     secureStore,

@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@maplehound/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { isPermanentError } from '../api/errors';
 import { getQueryCacheKey } from '../config/storageKeys';
 import { useRuntime } from './runtime';
@@ -16,7 +16,13 @@ const PERSISTED_QUERY_ROOTS = [
   'search',
   'sitters',
   'bookings',
+  'availability',
   'walkHours',
+  'payouts',
+  'approvalStatus',
+  'conversations',
+  'notices',
+  'tickets',
 ];
 const CACHE_MAX_AGE_MS = 14 * DAY;
 const MAX_QUERY_RETRIES = 2;
@@ -60,6 +66,5 @@ function createCache({ services: { storage }, session }, userId) {
 export function AccountCache({ userId, children }) {
   const runtime = useRuntime();
   const [cache] = useState(() => createCache(runtime, userId));
-  useEffect(() => () => cache.client.clear(), [cache]);
   return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
 }

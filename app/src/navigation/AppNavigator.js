@@ -59,7 +59,7 @@ export function AppNavigator() {
             key={name}
             name={name}
             component={component}
-            getId={({ params }) => JSON.stringify(params)}
+            getId={({ params }) => params?.id ?? params?.bookingId}
           />
         ))}
       </Stack.Navigator>

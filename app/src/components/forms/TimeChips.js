@@ -1,6 +1,6 @@
 import { formatTime } from '@maplehound/rules/format';
 import { minutesOf, timeOf } from '@maplehound/rules/time';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
@@ -34,6 +34,7 @@ export function TimeChips({ value, onSelect, stepMinutes = 30, after = '', lates
                 label={time === '24:00' ? 'Midnight' : formatTime(time)}
                 selected={time === value}
                 onPress={() => onSelect(time)}
+                style={styles.chip}
               />
             ))}
           </View>
@@ -42,3 +43,6 @@ export function TimeChips({ value, onSelect, stepMinutes = 30, after = '', lates
     );
   });
 }
+
+// A shared minimum width aligns the chips in columns.
+const styles = StyleSheet.create({ chip: { minWidth: 83, justifyContent: 'center', paddingHorizontal: 4 } });

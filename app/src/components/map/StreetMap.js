@@ -1,13 +1,12 @@
-import Constants from 'expo-constants';
 import { Suspense, lazy } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../context/runtime';
 import { colours } from '../../styles/theme';
 
 const MapCanvas = lazy(() => import('./MapCanvas'));
 
-/** False in a phone build with no Google Maps key, where mounting the map would crash Android. */
-export const canShowMap = () =>
-  Platform.OS === 'web' || Boolean(Constants.expoConfig?.extra?.hasMapKey?.[Platform.OS]);
+/** False in a phone build with no Google Maps key. StreetMap then renders nothing, and screens must still work. */
+export const useIsMapAvailable = () => useRuntime().services.isMapAvailable;
 
 /**
  * Renders react-native-maps on phones and Leaflet in browsers. Positions are `{ lat, lng }`.
@@ -17,7 +16,8 @@ export const canShowMap = () =>
  * - `onPress(position)` and `onMove({ zoom, bounds: [west, south, east, north] })`.
  */
 export function StreetMap({ label, style, fitTo, lines = [], pins = [], ...props }) {
-  if (!canShowMap()) return null;
+  const isMapAvailable = useIsMapAvailable();
+  if (!isMapAvailable) return null;
   return (
     <View role="region" aria-label={label} style={[styles.map, style]}>
       <Suspense>

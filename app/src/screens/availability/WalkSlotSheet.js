@@ -1,12 +1,13 @@
 import { WEEKDAYS, formatTime } from '@maplehound/rules/format';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { FormField } from '../../components/forms/FormField';
 import { TimeChips } from '../../components/forms/TimeChips';
 import { Sheet } from '../../components/Sheet';
 import { layout } from '../../styles/layout';
+import { sizes } from '../../styles/theme';
 import { toggleItem } from '../../utils/toggleItem';
 
 /** Asks for a start time and then an end time. Calls `onAdd` with one slot for each selected weekday. */
@@ -31,6 +32,7 @@ export function WalkSlotSheet({ weekday: initialWeekday, onAdd, onClose }) {
               role="checkbox"
               label={name.slice(0, 3)}
               accessibilityLabel={name}
+              style={styles.weekday}
               selected={weekdays.includes(weekday)}
               onPress={() => setWeekdays(toggleItem(weekdays, weekday))}
             />
@@ -45,3 +47,7 @@ export function WalkSlotSheet({ weekday: initialWeekday, onAdd, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  weekday: { minWidth: sizes.touch, justifyContent: 'center', paddingHorizontal: 4 },
+});

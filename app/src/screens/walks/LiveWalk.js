@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useIsMapAvailable } from '../../components/map/StreetMap';
 import { Screen } from '../../components/Screen';
 import { Strip } from '../../components/Strip';
 import { useIsWide } from '../../hooks/device';
@@ -12,7 +13,7 @@ import { layout } from '../../styles/layout';
 import { colours, radii } from '../../styles/theme';
 import { EmergencyButton } from '../support/EmergencyButton';
 import { WalkerStatusRow } from './WalkerStatusRow';
-import { WalkMap, canShowWalkMap } from './WalkMap';
+import { WalkMap } from './WalkMap';
 import { WalkPhotos } from './WalkPhotos';
 import { WalkStats } from './WalkStats';
 import { WalkTimeline } from './WalkTimeline';
@@ -30,7 +31,7 @@ function WalkRecord({ booking, walk }) {
   const isWide = useIsWide();
   const [selectedEventId, setSelectedEventId] = useState(null);
   const isLive = booking.status === 'in_progress' && !walk.endedAt;
-  const hasMap = canShowWalkMap(walk);
+  const hasMap = useIsMapAvailable() && walk.points.length > 0;
   const toggleEvent = (eventId) => setSelectedEventId(eventId === selectedEventId ? null : eventId);
   const panelStyle = isWide ? styles.sidePanel : styles.bottomPanel;
 

@@ -3,14 +3,13 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { IconBadge } from '../../components/IconBadge';
-import { StreetMap, canShowMap } from '../../components/map/StreetMap';
+import { StreetMap } from '../../components/map/StreetMap';
 import { cardShadow, colours } from '../../styles/theme';
 import { EVENT_APPEARANCE } from './walkEvents';
 
 const PINNED_KINDS = ['pee', 'poo', 'photo'];
 
 export const hasPin = (event) => PINNED_KINDS.includes(event.kind) && event.lat !== null;
-export const canShowWalkMap = (walk) => canShowMap() && walk.points.length > 0;
 
 const PinFrame = ({ isHighlighted, children }) => (
   <View style={[styles.halo, isHighlighted && styles.highlighted]}>
