@@ -5,10 +5,13 @@ import { startBackend } from '../backend.js';
 import { readDevState, updateDevState } from '../devState.js';
 import { DATABASE_URL } from '../postgres.js';
 import { createMovableClock } from '../standIns/clock.js';
+import { seedApplications } from './applications.js';
+import { seedConversations } from './conversations.js';
 import { DEMO_EMAILS } from './demoAccounts.js';
 import { seedBookingHistory } from './history.js';
 import { seedOwners } from './owners.js';
 import { seedProviders } from './providers.js';
+import { seedTickets } from './tickets.js';
 import { seedUpcomingBookings } from './upcoming.js';
 
 // The server blocks this decoder when it loads. The seed's pictures are SVG.
@@ -19,6 +22,9 @@ async function seedDatabase(backend) {
   const users = { owners: await seedOwners(backend), providers: await seedProviders(backend) };
   await seedBookingHistory(backend, users);
   await seedUpcomingBookings(backend, users);
+  await seedApplications(backend, users);
+  await seedTickets(backend, users);
+  await seedConversations(backend, users);
   await backend.db('notices').update({ emailDueAt: null });
 }
 

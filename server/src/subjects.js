@@ -2,6 +2,7 @@
 import { accountRoutes } from './accounts/routes.js';
 import { forgetExpiredSessions } from './accounts/sessions.js';
 import { forgetExpiredCodes } from './accounts/signInCodes.js';
+import { applicationRoutes } from './applications/routes.js';
 import { availabilityRoutes } from './availability/routes.js';
 import { sweepDeadlines } from './bookings/moves.js';
 import { bookingRoutes } from './bookings/routes.js';
@@ -14,6 +15,7 @@ import { sweepPayouts } from './payments/payouts.js';
 import { paymentRoutes } from './payments/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { providerRoutes } from './providers/routes.js';
+import { reviewRoutes } from './reviews/routes.js';
 import { alertOnCall } from './tickets/emergencies.js';
 import { ticketRoutes } from './tickets/routes.js';
 import { walkEvents, walkRelays, walkRoutes } from './walks/routes.js';
@@ -26,6 +28,7 @@ export const relays = { ...walkRelays };
 export const routes = {
   ...serviceRoutes(clientEvents),
   ...accountRoutes,
+  ...applicationRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
   ...cityRoutes,
@@ -33,6 +36,7 @@ export const routes = {
   ...paymentRoutes,
   ...photoRoutes,
   ...providerRoutes,
+  ...reviewRoutes,
   ...ticketRoutes,
   ...walkRoutes,
 };

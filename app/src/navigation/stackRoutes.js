@@ -1,15 +1,21 @@
+import { APPLICATION_ROUTES } from '../screens/application/routes';
 import { BOOKING_ROUTES } from '../screens/bookings/routes';
 import { DOG_ROUTES } from '../screens/dogs/routes';
+import { PAYOUT_ROUTES } from '../screens/payouts/routes';
 import { REQUEST_ROUTES } from '../screens/requests/routes';
+import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { SITTER_ROUTES } from '../screens/sitters/routes';
 import { SUPPORT_ROUTES } from '../screens/support/routes';
 import { WALK_ROUTES } from '../screens/walks/routes';
 
 /** The screens that open above the tabs. Maps each route name to `{ path, component }`. */
 export const STACK_ROUTES = {
+  ...APPLICATION_ROUTES,
   ...BOOKING_ROUTES,
   ...DOG_ROUTES,
+  ...PAYOUT_ROUTES,
   ...REQUEST_ROUTES,
+  ...SETTINGS_ROUTES,
   ...SITTER_ROUTES,
   ...SUPPORT_ROUTES,
   ...WALK_ROUTES,

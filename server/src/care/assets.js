@@ -1,9 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { colours, markSvg, tones } from '@maplehound/rules/brand';
 import express from 'express';
 
-const read = (file) => readFileSync(new URL(`public/${file}`, import.meta.url), 'utf8');
+const PUBLIC_DIRECTORY = new URL('public/', import.meta.url);
+const stylesheetNames = readdirSync(PUBLIC_DIRECTORY).filter(
+  (name) => name.endsWith('.css') && name !== 'shell.css',
+);
+const readAsset = (name) => readFileSync(new URL(name, PUBLIC_DIRECTORY), 'utf8');
 const font = (family, weight) =>
   readFileSync(
     fileURLToPath(import.meta.resolve(`@fontsource/${family}/files/${family}-latin-${weight}-normal.woff2`)),
@@ -19,8 +23,9 @@ const themeCss = [
 ].join('\n');
 
 const FILES = {
-  'care.css': [read('shell.css'), read('parts.css'), themeCss].join('\n'),
-  'refresh.js': read('refresh.js'),
+  // shell.css has the base rules, so it comes first in the cascade.
+  'care.css': [readAsset('shell.css'), ...stylesheetNames.map(readAsset), themeCss].join('\n'),
+  'refresh.js': readAsset('refresh.js'),
   'mark.svg': markSvg,
   'jost-400.woff2': font('jost', 400),
   'jost-600.woff2': font('jost', 600),

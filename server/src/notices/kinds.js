@@ -1,3 +1,4 @@
+import { applicationNoticeKinds } from '../applications/noticeKinds.js';
 import { bookingNoticeKinds } from '../bookings/noticeKinds.js';
 import { ticketNoticeKinds } from '../tickets/noticeKinds.js';
 
@@ -6,4 +7,4 @@ import { ticketNoticeKinds } from '../tickets/noticeKinds.js';
  * `{ topic, icon, tone, title, body, link: { label, path }, rows? }`. `topic` is what a user can mute, `path`
  * is a screen of the app, and `rows` are the label and value pairs that an e-mail adds.
  */
-export const NOTICE_KINDS = { ...bookingNoticeKinds, ...ticketNoticeKinds };
+export const NOTICE_KINDS = { ...applicationNoticeKinds, ...bookingNoticeKinds, ...ticketNoticeKinds };

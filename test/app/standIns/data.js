@@ -1,5 +1,9 @@
+import { APPLICATION_ROUTES } from './application';
 import { BOOKING_ROUTES, DOG } from './bookings';
+import { MESSAGE_ROUTES } from './messages';
+import { PROVIDER_TOOL_ROUTES } from './providerTools';
 import { SITTER_ROUTES } from './sitters';
+import { TICKET_ROUTES } from './tickets';
 
 const TORONTO = {
   city: 'Toronto',
@@ -20,6 +24,10 @@ export const DATA_ROUTES = {
   'GET /config': { supportPhone: '+18885550100', insuranceWording: 'Covers vet care.', socialIssuers: [] },
   'GET /cityconfig': [TORONTO],
   'GET /dogs': [DOG],
+  ...APPLICATION_ROUTES,
   ...BOOKING_ROUTES,
+  ...MESSAGE_ROUTES,
+  ...PROVIDER_TOOL_ROUTES,
   ...SITTER_ROUTES,
+  ...TICKET_ROUTES,
 };

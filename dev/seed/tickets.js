@@ -1,0 +1,1 @@
+export async function seedTickets(_backend, _users) {}
