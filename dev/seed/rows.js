@@ -31,6 +31,8 @@ export async function insertProvider(
   await ctx.db('providerProfiles').insert({
     userId,
     approvalStatus: 'approved',
+    submittedAt: ctx.clock.now(),
+    consentedAt: ctx.clock.now(),
     sealedAddress: ctx.secrets.seal(address, userId),
     ...positionColumns(position),
     ...profile,

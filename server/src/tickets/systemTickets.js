@@ -4,6 +4,8 @@ export const CAUSES = {
   releaseDeclined: 'The card processor declined to release this hold.',
   refundDeclined: 'The card processor declined this refund.',
   payoutDeclined: 'The payout to the provider’s bank was declined.',
+  providerSuspended:
+    'The provider was suspended. Swap the walker or contact the owner. A job that has not started is cancelled at its start, with a full refund.',
   walkNotStarted: 'The walk was not started by the end of its window.',
   walkOverdue: 'The walk is running more than 30 minutes over.',
   walkDisputed:
@@ -20,3 +22,10 @@ export const raiseTicket = (tx, bookingId, cause) =>
 
 export const hasOpenTicket = async (ctx, bookingId) =>
   Boolean(await ctx.db('tickets').where({ bookingId, status: 'open' }).first('id'));
+
+/** Resolves the booking's open ticket for `cause`, if it has one. */
+export const resolveSystemTicket = (tx, bookingId, cause, { agentId, answer }) =>
+  tx
+    .db('tickets')
+    .where({ bookingId, cause, status: 'open' })
+    .update({ status: 'resolved', answer, resolvedBy: agentId, resolvedAt: tx.clock.now() });
