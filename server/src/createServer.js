@@ -6,6 +6,7 @@ import { createSecrets } from './core/secrets.js';
 import { createSockets } from './core/sockets.js';
 import { createSweeper } from './core/sweeper.js';
 import { createHttpApp } from './createHttpApp.js';
+import { openSearchDatabase } from './providers/searchQueries.js';
 import { clientEvents, relays, sweeps } from './subjects.js';
 
 /**
@@ -15,7 +16,18 @@ import { clientEvents, relays, sweeps } from './subjects.js';
 export function createServer({ settings, db, log, clock, processor, rateLimits }) {
   const secrets = createSecrets(settings.secretKey);
   const spend = createRateLimits({ db, secrets, limits: rateLimits });
-  const ctx = { settings, db, log, clock, processor, secrets, spend, mailer: createMailer(settings) };
+  const searchDb = openSearchDatabase(settings.databaseUrl, log);
+  const ctx = {
+    settings,
+    db,
+    searchDb,
+    log,
+    clock,
+    processor,
+    secrets,
+    spend,
+    mailer: createMailer(settings),
+  };
 
   const httpServer = http.createServer(createHttpApp(ctx));
   const sockets = createSockets(ctx, httpServer, { clientEvents, relays });
@@ -35,6 +47,7 @@ export function createServer({ settings, db, log, clock, processor, rateLimits }
       const reaper = setInterval(() => httpServer.closeIdleConnections(), 50);
       await Promise.all([sockets.close(), sweeper.stop()]);
       clearInterval(reaper);
+      await searchDb.destroy();
     },
   };
 }

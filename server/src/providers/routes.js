@@ -1,15 +1,23 @@
-import { STAY_SERVICES } from '@maplehound/rules/bookingStates';
-import * as yup from 'yup';
+import { reviewListSchema, searchQuerySchema } from '@maplehound/rules/schemas/search';
 import { showProvider } from './profiles.js';
-import { searchProviders } from './search.js';
-
-const searchSchema = yup.object({ serviceType: yup.string().oneOf(STAY_SERVICES).default('boarding') });
+import { listProviderReviews } from './reviewList.js';
+import { listMapPins, searchProviders } from './search.js';
 
 export const providerRoutes = {
   'GET /providers/search': {
     access: 'owner',
-    input: searchSchema,
+    input: searchQuerySchema,
     run: (ctx, { user, input }) => searchProviders(ctx, user, input),
   },
+  'GET /providers/search/pins': {
+    access: 'owner',
+    input: searchQuerySchema,
+    run: (ctx, { user, input }) => listMapPins(ctx, user, input),
+  },
   'GET /providers/:id': { access: 'user', run: (ctx, { params }) => showProvider(ctx, params.id) },
+  'GET /providers/:id/reviews': {
+    access: 'user',
+    input: reviewListSchema,
+    run: (ctx, { params, input }) => listProviderReviews(ctx, params.id, input.cursor),
+  },
 };

@@ -1,28 +1,94 @@
-import { metresBetween } from '@maplehound/rules/geo';
-import { PAGE_SIZE } from '@maplehound/rules/limits';
+import { MAX_MONTHS_AHEAD } from '@maplehound/rules/limits';
+import { UUID_PATTERN } from '@maplehound/rules/schemas/fields';
+import { LARGE_DOG_KG, MAX_MAP_PINS, MAX_RATE_FILTER_CENTS } from '@maplehound/rules/schemas/search';
+import { daysBetween, lastBookableDate } from '@maplehound/rules/time';
 import { presentPerson } from '../accounts/users.js';
-import { findCity } from '../cities/cities.js';
-import { prepared } from '../core/database.js';
+import { invalid } from '../core/errors.js';
+import { badCursor, toPage } from '../core/paging.js';
+import { localDate } from '../core/zones.js';
 import { photoLinks } from '../photos/links.js';
+import { selectPageByDistance, selectPageByRating, selectPins } from './searchQueries.js';
 
-const selectNearest = prepared(`
-  select p.user_id, u.display_name, u.photo_id, p.photo_ids[1] as cover_id, p.shown_lat as lat, p.shown_lng as lng,
-    p.home_type, p.has_yard, p.other_pets, p.max_dog_weight_kg, p.rating, p.review_count, o.rate_cents
-  from provider_profiles p
-    join users u on u.id = p.user_id
-    join service_offers o on o.provider_id = p.user_id and o.type = :serviceType and o.active
-  where p.approval_status = 'approved' and u.city = :city and p.user_id <> :userId
-  order by point(p.shown_lng * cosd(:lat), p.shown_lat) <-> point(:lng * cosd(:lat), :lat)
-  limit ${PAGE_SIZE}`);
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const CURSOR_PATTERN = /^([a-z]+)_(\d{1,6}(?:\.\d{1,24})?(?:e-\d\d?)?)_(\d{1,9})_(.+)$/;
 
-export async function searchProviders(ctx, user, { serviceType }) {
-  const centre = await findCity(ctx, user.city);
-  const rows = await selectNearest(ctx, { ...centre, serviceType, userId: user.id });
-  const items = rows.map(({ userId, displayName, photoId, coverId, ...facts }) => ({
-    ...presentPerson(ctx, userId, displayName, photoId),
-    ...facts,
-    cover: photoLinks(ctx, coverId),
-    distanceM: Math.round(metresBetween(centre, facts)),
-  }));
-  return { items, nextCursor: null };
+/** `initialValue` sorts before every row. */
+const SORTS = {
+  distance: { selectPage: selectPageByDistance, initialValue: -1, getValue: (row) => row.distanceM },
+  rating: { selectPage: selectPageByRating, initialValue: 6, getValue: (row) => row.rating ?? 0 },
+};
+
+const formatCursor = (sort, row) => [sort, SORTS[sort].getValue(row), row.reviewCount, row.id].join('_');
+
+function parseCursor(sort, cursor) {
+  if (!cursor) return { afterValue: SORTS[sort].initialValue, afterReviewCount: 0, afterId: NIL_UUID };
+  const [, cursorSort, afterValue, afterReviewCount, afterId] = CURSOR_PATTERN.exec(cursor) ?? [];
+  if (cursorSort !== sort || !UUID_PATTERN.test(afterId)) throw badCursor();
+  return { afterValue, afterReviewCount, afterId };
+}
+
+/** A search can span time zones, so this rejects only the dates that no Canadian city can book. */
+function assertBookableDates(now, { startDate, endDate }) {
+  if (startDate < localDate(now, 'America/Vancouver'))
+    throw invalid({ startDate: 'That day has passed. Choose new dates.' });
+  if (endDate > lastBookableDate(localDate(now, 'America/St_Johns')))
+    throw invalid({ endDate: `You can search up to ${MAX_MONTHS_AHEAD} months ahead.` });
+}
+
+/** Runs `selectRows` on the search pool, with `filters` and the optional `keyset` as its bindings. */
+function runSearchQuery(ctx, selectRows, { user, filters, keyset }) {
+  if (filters.startDate) assertBookableDates(ctx.clock.now(), filters);
+  const bindings = {
+    userId: user.id,
+    city: user.city,
+    lat: filters.lat ?? null,
+    lng: filters.lng ?? null,
+    radiusM: filters.radiusKm * 1000,
+    serviceType: filters.serviceType,
+    startDate: filters.startDate ?? null,
+    endDate: filters.endDate ?? null,
+    dateCount: filters.startDate ? daysBetween(filters.startDate, filters.endDate) + 1 : 0,
+    minRateCents: filters.minRateCents ?? 0,
+    maxRateCents: filters.maxRateCents ?? MAX_RATE_FILTER_CENTS,
+    minWeightKg: filters.acceptsLargeDogs ? LARGE_DOG_KG : 0,
+    hasYard: filters.hasYard,
+    allowsOtherPets: !filters.noOtherPets,
+    ...keyset,
+  };
+  return selectRows({ db: ctx.searchDb }, bindings);
+}
+
+function presentResult(ctx, row) {
+  const { id, name, photo } = presentPerson(ctx, row.id, row.displayName, row.photoId);
+  return {
+    id,
+    name,
+    photo,
+    cover: photoLinks(ctx, row.coverId),
+    homeType: row.homeType,
+    hasYard: row.hasYard,
+    otherPets: row.otherPets,
+    maxDogWeightKg: row.maxDogWeightKg,
+    rating: row.rating,
+    reviewCount: row.reviewCount,
+    rateCents: row.rateCents,
+    distanceM: Math.round(row.distanceM),
+  };
+}
+
+/** Returns one page of the sitters that match `filters`, the output of searchQuerySchema. */
+export async function searchProviders(ctx, user, filters) {
+  const { sort, cursor } = filters;
+  const keyset = parseCursor(sort, cursor);
+  const rows = await runSearchQuery(ctx, SORTS[sort].selectPage, { user, filters, keyset });
+  return toPage(rows, {
+    present: (row) => presentResult(ctx, row),
+    cursorOf: (row) => formatCursor(sort, row),
+  });
+}
+
+/** Returns the MAX_MAP_PINS nearest matches. `filters.sort` and `filters.cursor` are ignored. */
+export async function listMapPins(ctx, user, filters) {
+  const rows = await runSearchQuery(ctx, selectPins, { user, filters });
+  return { items: rows.slice(0, MAX_MAP_PINS), isTruncated: rows.length > MAX_MAP_PINS };
 }
