@@ -1,6 +1,7 @@
 // Creates past bookings through the real API, with the clock set back.
 import { DAY, HOUR, MINUTE, SECOND } from '@maplehound/rules/time';
 import { sweepDeadlines } from '@maplehound/server/bookings/moves';
+import { sweepOperations } from '@maplehound/server/payments/operations';
 import { sweepPayouts } from '@maplehound/server/payments/payouts';
 import { pickCyclic } from './pictures.js';
 import { HISTORY_DAYS } from './providers.js';
@@ -11,12 +12,13 @@ import { createAcceptedSeedStay } from './stays.js';
 const PERIOD_DAYS = 18;
 const PERIOD_COUNT = Math.floor(HISTORY_DAYS / PERIOD_DAYS);
 
-/** Runs the deadline and payout sweeps at `instant`. The e-mail sweep is skipped, because it is slow. */
+/** Runs the deadline and payment sweeps at `instant`. The e-mail sweep is skipped, because it is slow. */
 async function sweepAt({ ctx, clock }, instant) {
   clock.set(instant);
   const sweepContext = { ...ctx, inBackground: true, stopping: new AbortController().signal };
   await sweepDeadlines(sweepContext);
   await sweepPayouts(sweepContext);
+  await sweepOperations(sweepContext);
 }
 
 /** Books, completes and reviews one stay for each sitter with more than `periodIndex` reviews. */
@@ -36,8 +38,9 @@ async function seedPeriod(backend, { owners, providers }, periodIndex, periodSta
       return { owner, sitter, stay, variant: index * 5 + periodIndex };
     }),
   );
-  await sweepAt(backend, periodStart + PERIOD_DAYS * DAY);
-  await Promise.all(stays.map((stay) => seedReview(backend, stay)));
+  // Swept daily, so that each payout's date is close to its due date.
+  for (let day = 1; day <= PERIOD_DAYS; day += 1) await sweepAt(backend, periodStart + day * DAY);
+  await Promise.all(stays.map(seedReview));
 }
 
 async function seedCompletedWalk(backend, owner, walker, windowStart) {
@@ -56,10 +59,10 @@ export async function seedBookingHistory(backend, users) {
     await seedPeriod(backend, users, periodIndex, now + (periodIndex * PERIOD_DAYS - HISTORY_DAYS) * DAY);
   }
 
-  // The demo owner's last stay and walk are recent, so both can still be reviewed.
+  // The demo owner's last stay and walk are recent, so both can be reviewed and their payouts are pending.
   const [owner] = users.owners;
   const [sitter, walker] = users.providers;
-  backend.clock.set(now - 8 * DAY);
+  backend.clock.set(now - 5 * DAY);
   await createAcceptedSeedStay(backend, owner, sitter, { daysAhead: 2, nights: 2, dogs: owner.dogs });
   await seedCompletedWalk(backend, owner, walker, (Math.floor(now / DAY) - 1) * DAY + 17 * HOUR);
   await sweepAt(backend, now);

@@ -24,11 +24,15 @@ const VIEW_STATUSES = {
   past: PAST_STATUSES,
 };
 
-function listQuery({ side, otherSide, isPast }) {
+// The inputs of `canReview`, which can be true only in an owner's past list.
+const REVIEW_COLUMNS = 'b.closed_at, (select id from reviews where booking_id = b.id) as review,';
+
+function prepareListQuery({ side, otherSide, isPast }) {
   const [beyond, direction] = isPast ? ['<', 'desc'] : ['>', 'asc'];
   return prepared(`
     select b.id, b.owner_id, b.provider_id, b.service_type, b.status, b.dogs, b.city, b.time_zone, b.start_at, b.end_at,
       b.duration_minutes, b.units, b.subtotal_cents, b.total_cents, b.refund_due_cents, b.requested_at, b.confirmed_at,
+      ${side === 'owner' && isPast ? REVIEW_COLUMNS : ''}
       other.display_name as other_name, other.photo_id as other_photo_id,
       (select photo_id from dogs where id = b.dog_ids[1]) as dog_photo_id
     from bookings b left join users other on other.id = b.${otherSide}_id
@@ -39,13 +43,13 @@ function listQuery({ side, otherSide, isPast }) {
     limit ${PAGE_LIMIT}`);
 }
 
-const listQueriesFor = (side, otherSide) => ({
-  active: listQuery({ side, otherSide, isPast: false }),
-  past: listQuery({ side, otherSide, isPast: true }),
+const prepareListQueries = (side, otherSide) => ({
+  active: prepareListQuery({ side, otherSide, isPast: false }),
+  past: prepareListQuery({ side, otherSide, isPast: true }),
 });
 const LIST_QUERIES = {
-  owner: listQueriesFor('owner', 'provider'),
-  provider: listQueriesFor('provider', 'owner'),
+  owner: prepareListQueries('owner', 'provider'),
+  provider: prepareListQueries('provider', 'owner'),
 };
 
 // One statement, so that the status, the money and the history are from the same moment.
@@ -94,8 +98,12 @@ function presentSummary(ctx, booking, side) {
     start: localStamp(booking.startAt, timeZone),
     end: localStamp(booking.endAt, timeZone),
     expires: status === 'requested' ? localStamp(requestExpiry(booking), timeZone) : null,
+    isConfirming: booking.status === 'capturing',
     ...(side === 'owner'
-      ? { totalCents: booking.totalCents }
+      ? {
+          totalCents: booking.totalCents,
+          canReview: !booking.review && isReviewable(booking, ctx.clock.now()),
+        }
       : { earningsCents: earnsAnything ? providerEarnings(booking) : 0 }),
   };
 }
@@ -140,7 +148,6 @@ export async function showBooking(ctx, userId, id) {
     notes: booking.notes,
     insuranceRef: booking.insuranceRef,
     history: presentHistory(booking),
-    isConfirming: booking.status === 'capturing',
     matchIsLate: booking.unmatchedNoticeAt !== null,
     cancellation: cancellationTerms(booking, side, now),
     canRaiseEmergency: canRaiseEmergency(booking, now),
@@ -150,7 +157,6 @@ export async function showBooking(ctx, userId, id) {
       card: { brand: booking.card.brand, last4: booking.card.last4 },
       money: moneySummary(booking, booking.operations ?? []),
       fullRefundEnds: localStamp(fullRefundEnds(booking.startAt), booking.timeZone),
-      canReview: !booking.review && isReviewable(booking, now),
     }),
   };
 }
