@@ -4,10 +4,9 @@ import { lockBooking } from '../bookings/records.js';
 import { inTransaction } from '../core/database.js';
 import { workThroughDue } from '../core/sweeper.js';
 import { addNotice } from '../notices/notices.js';
-import { rememberPayoutAccount } from '../providers/profiles.js';
 import { hasOpenTicket } from '../tickets/systemTickets.js';
+import { syncBankAccount } from './bankAccounts.js';
 import { openOperation, operationsOf } from './operations.js';
-import { askProcessor } from './processor.js';
 
 const PAID_AFTER = 48 * HOUR;
 const RECHECK_MS = 10 * MINUTE;
@@ -34,11 +33,10 @@ export async function settleEarnings(tx, booking) {
     .merge(['amountCents']);
 }
 
-/** A payout that has no bank, an open ticket or another operation under way waits for its next check. */
-async function payIfClear(ctx, { bookingId, providerId }) {
-  const bank = await askProcessor(ctx, 'findBankAccount', { providerId });
+/** With no bank account, an open ticket or a pending operation, the payout is retried at `nextCheckAt`. */
+async function attemptPayout(ctx, { bookingId, providerId }) {
+  const bank = await syncBankAccount(ctx, providerId);
   if (!bank) return;
-  await rememberPayoutAccount(ctx, providerId, bank.id);
 
   await inTransaction(ctx, async (tx) => {
     await lockBooking(tx, bookingId);
@@ -74,4 +72,4 @@ export async function recordPayoutAnswer(tx, booking, { status, amountCents, dec
 }
 
 export const sweepPayouts = (ctx) =>
-  workThroughDue(ctx, { table: 'payouts', column: 'nextCheckAt', retryMs: RECHECK_MS }, payIfClear);
+  workThroughDue(ctx, { table: 'payouts', column: 'nextCheckAt', retryMs: RECHECK_MS }, attemptPayout);

@@ -1,5 +1,8 @@
+import { bookingListSchema } from '@maplehound/rules/schemas/booking';
 import { notFound } from '../core/errors.js';
+import { createBankSetupLink, showBankAccount } from './bankAccounts.js';
 import { cardSetupLink, findCard, listCards, removeCard } from './cards.js';
+import { listPayouts } from './payoutViews.js';
 
 export const paymentRoutes = {
   'GET /cards': { access: 'owner', run: (ctx, { user }) => listCards(ctx, user.id) },
@@ -13,5 +16,15 @@ export const paymentRoutes = {
       if (!(await findCard(ctx, user.id, params.reference))) throw notFound('card');
       await removeCard(ctx, user.id, params.reference);
     },
+  },
+  'GET /payouts': {
+    access: 'provider',
+    input: bookingListSchema.pick(['cursor']),
+    run: (ctx, { user, input }) => listPayouts(ctx, user.id, input),
+  },
+  'GET /payouts/bank': { access: 'provider', run: (ctx, { user }) => showBankAccount(ctx, user.id) },
+  'GET /payouts/setup-link': {
+    access: 'provider',
+    run: async (ctx, { user }) => ({ url: await createBankSetupLink(ctx, user.id) }),
   },
 };

@@ -1,0 +1,48 @@
+// Payouts as their provider sees them. Nothing here calls the processor.
+import { publicName } from '@maplehound/rules/names';
+import { prepared } from '../core/database.js';
+import { PAGE_LIMIT, readTimeCursor, timeCursor, toPage } from '../core/paging.js';
+import { localStamp } from '../core/zones.js';
+
+const selectTotals = prepared(`
+  select coalesce(sum(amount_cents), 0) as earned_cents,
+    coalesce(sum(amount_cents) filter (where status = 'pending'), 0) as pending_cents,
+    coalesce(sum(amount_cents) filter (where status = 'paid'), 0) as paid_cents,
+    coalesce(sum(amount_cents) filter (where status = 'failed'), 0) as failed_cents
+  from payouts where provider_id = :providerId`);
+
+const selectPayouts = prepared(`
+  select p.id, p.booking_id, p.amount_cents, p.status, p.failure_reason, p.earned_at, p.due_at, p.paid_at,
+    b.service_type, b.status as booking_status, b.dogs, b.start_date, b.end_date, b.time_zone,
+    (select display_name from users where id = b.owner_id) as owner_name,
+    case
+      when p.status <> 'pending' then null
+      when p.due_at > :now then 'dueDate'
+      when p.next_check_at is null then 'transfer'
+      when (select payout_account_id from provider_profiles where user_id = :providerId) is null then 'bank'
+      when (select count(*) from tickets where booking_id = p.booking_id and status = 'open') > 0 then 'ticket'
+      else 'transfer'
+    end as waiting_for
+  from payouts p join bookings b on b.id = p.booking_id
+  where p.provider_id = :providerId and (p.earned_at, p.id) < (:afterAt, :afterId)
+  order by p.earned_at desc, p.id desc
+  limit ${PAGE_LIMIT}`);
+
+const presentPayout = ({ ownerName, failureReason, earnedAt, dueAt, paidAt, timeZone, ...payout }) => ({
+  ...payout,
+  ownerName: publicName(ownerName),
+  failureReason: payout.status === 'failed' ? failureReason : null,
+  due: payout.status === 'pending' ? localStamp(dueAt, timeZone) : null,
+  paid: paidAt && localStamp(paidAt, timeZone),
+});
+
+/** Returns one page of payouts, newest first, and the `totals` of all pages. */
+export async function listPayouts(ctx, providerId, { cursor }) {
+  const position = readTimeCursor(cursor, { newestFirst: true });
+  const [rows, [totals]] = await Promise.all([
+    selectPayouts(ctx, { providerId, now: ctx.clock.now(), ...position }),
+    selectTotals(ctx, { providerId }),
+  ]);
+  const page = toPage(rows, { present: presentPayout, cursorOf: (row) => timeCursor(row.earnedAt, row.id) });
+  return { ...page, totals };
+}
