@@ -3,14 +3,17 @@ import { openDatabase } from '@maplehound/server/core/database';
 import { createLog } from '@maplehound/server/core/log';
 import { createServer } from '@maplehound/server/createServer';
 import { createMovableClock } from '../../dev/standIns/clock.js';
+import { createStandInProcessor } from '../../dev/standIns/processor/processor.js';
 
-const [{ settings, startAt }] = await once(process, 'message');
+const [{ settings, startAt, pagesUrl }] = await once(process, 'message');
+const db = openDatabase(settings.databaseUrl);
+const clock = createMovableClock({ startAt });
 const server = createServer({
   settings,
-  db: openDatabase(settings.databaseUrl),
+  db,
   log: createLog({ level: 'silent' }),
-  clock: createMovableClock({ startAt }),
-  processor: null,
+  clock,
+  processor: await createStandInProcessor({ db, clock, pagesUrl }),
 });
 process.send(await server.listen({ port: 0, host: '127.0.0.1' }));
 process.once('disconnect', () => process.exit());
