@@ -7,10 +7,18 @@ import {
   fetchBookings,
   fetchQuote,
 } from '../api/bookings';
+import { refetchCalendars } from './availability';
+import { refetchPayouts } from './payouts';
 import { refetchQueries, useApiMutation, useApiQuery, usePagedQuery } from './server';
 
 export const getBookingKey = (id) => ['bookings', 'detail', id];
-export const refetchBookings = (queryClient) => refetchQueries(queryClient, ['bookings']);
+
+/** Refetches bookings, and the data that the server derives from them. */
+export function refetchBookings(queryClient) {
+  refetchQueries(queryClient, ['bookings']);
+  refetchCalendars(queryClient);
+  refetchPayouts(queryClient);
+}
 
 export function cacheBooking(queryClient, booking) {
   queryClient.setQueryData(getBookingKey(booking.id), booking);

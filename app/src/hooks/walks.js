@@ -5,14 +5,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchAccess, fetchBooking } from '../api/bookings';
 import { fetchDogs } from '../api/dogs';
-import { fetchWalk, fetchWalkHours, saveWalkHours } from '../api/walks';
+import { fetchWalk } from '../api/walks';
 import { useRuntime } from '../context/runtime';
 import { isWalkOpen } from '../tracking/tracker';
 import { useBooking } from './bookings';
-import { patchQuery, refetchQueries, useApiMutation, useApiQuery, useOutbox, useSocketEvent } from './server';
+import { patchQuery, refetchQueries, useApiQuery, useOutbox, useSocketEvent } from './server';
 import { useStore } from './useStore';
 
-const WALK_HOURS_KEY = ['walkHours'];
 const getWalkKey = (bookingId) => ['walks', bookingId];
 
 export const refetchWalk = (queryClient, bookingId) => refetchQueries(queryClient, getWalkKey(bookingId));
@@ -24,12 +23,6 @@ export const useWalk = (bookingId, options) =>
     gcTime: 10 * MINUTE,
     ...options,
   });
-
-export const useWalkHours = () => useApiQuery(WALK_HOURS_KEY, fetchWalkHours);
-export const useSaveWalkHours = () =>
-  useApiMutation('save your hours', saveWalkHours, (queryClient, hours) =>
-    queryClient.setQueryData(WALK_HOURS_KEY, hours),
-  );
 
 async function fetchWalkTemplate(http, bookingId) {
   const [booking, access, dogs] = await Promise.all([

@@ -6,20 +6,27 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { DAY_MARKS } from './dayMarks';
 
+function getDayColours(mark, { isRangeEnd, isInRange }) {
+  if (mark.isLocked) return mark;
+  if (isRangeEnd) return tones.solid;
+  return isInRange ? {} : mark;
+}
+
 export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
   const isOutOfBounds = date < min || date > max;
-  const mark = !isOutOfBounds && DAY_MARKS[getMark?.(date)];
+  const mark = (!isOutOfBounds && DAY_MARKS[getMark?.(date)]) || {};
   const isRangeEnd = date === range.from || date === range.to;
   const isInRange = range.from < range.to && date >= range.from && date <= range.to;
-  const { ink, ground } = isRangeEnd ? tones.solid : (!isInRange && mark) || {};
-  const label = [formatFullDate(date), mark?.label?.toLowerCase(), (isRangeEnd || isInRange) && 'selected']
+  const { ink, ground } = getDayColours(mark, { isRangeEnd, isInRange });
+  const isSelected = (isRangeEnd || isInRange) && !mark.isLocked;
+  const label = [formatFullDate(date), mark.label?.toLowerCase(), isSelected && 'selected']
     .filter(Boolean)
     .join(', ');
 
   return (
     <Tappable
       aria-label={label}
-      disabled={isOutOfBounds || !onPressDay}
+      disabled={isOutOfBounds || mark.isLocked || !onPressDay}
       onPress={() => onPressDay(date)}
       style={[layout.centre, styles.cell, isOutOfBounds && styles.outside]}
     >
@@ -33,7 +40,7 @@ export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
           variant={isRangeEnd ? 'strong' : 'body'}
           colour={ink}
           maxFontSizeMultiplier={1.3}
-          style={mark?.hasStrikethrough && styles.struck}
+          style={mark.hasStrikethrough && styles.struck}
         >
           {dayNumber(date)}
         </Text>
@@ -45,7 +52,7 @@ export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
 const styles = StyleSheet.create({
   cell: { alignSelf: 'stretch', height: sizes.touch },
   outside: { opacity: 0.3 },
-  disc: { width: 36, height: 36, borderRadius: 18 },
+  disc: { width: 36, maxWidth: '92%', aspectRatio: 1, borderRadius: 18 },
   band: { position: 'absolute', top: 4, bottom: 4, left: 0, right: 0, backgroundColor: colours.stone },
   bandStart: { left: '50%' },
   bandEnd: { right: '50%' },

@@ -12,19 +12,18 @@ import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../context/ToastHost';
 import { useCity, useMe } from '../../hooks/account';
-import { useSaveWalkHours, useWalkHours } from '../../hooks/walks';
+import { useSaveWalkHours, useWalkHours } from '../../hooks/availability';
 import { layout } from '../../styles/layout';
 import { toggleItem } from '../../utils/toggleItem';
 import { WalkSlotSheet } from './WalkSlotSheet';
 import { WeekdaySlotsRow } from './WeekdaySlotsRow';
 
-/** Edits a walker's weekly slots and dates off. `screenProps` are passed to Screen. */
-export function WalkHoursEditor(screenProps) {
+/** Edits a walker's weekly slots and dates off. `draft` is null with no unsaved changes. `screenProps` go to Screen. */
+export function WalkHoursEditor({ draft, setDraft, ...screenProps }) {
   const hoursQuery = useWalkHours();
   const saveHours = useSaveWalkHours();
   const city = useCity(useMe().city);
   const showToast = useShowToast();
-  const [draft, setDraft] = useState(null);
   const [editedWeekday, setEditedWeekday] = useState(null);
   const hours = draft ?? hoursQuery.data;
   const updateDraft = (changes) => setDraft({ ...hours, ...changes });

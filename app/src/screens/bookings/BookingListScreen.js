@@ -7,6 +7,7 @@ import { useRole } from '../../context/RoleProvider';
 import { useBookings } from '../../hooks/bookings';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { BookingTile } from './BookingTile';
+import { RequestTile } from './RequestTile';
 
 const VIEW_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -27,6 +28,11 @@ const ROLE_CONTENT = {
   },
 };
 
+function renderBooking(booking) {
+  const isIncomingRequest = booking.side === 'provider' && booking.status === 'requested';
+  return isIncomingRequest ? <RequestTile booking={booking} /> : <BookingTile booking={booking} />;
+}
+
 export function BookingListScreen() {
   const { role } = useRole();
   const [view, setView] = useState('upcoming');
@@ -44,7 +50,7 @@ export function BookingListScreen() {
       <PagedList
         key={view}
         query={bookingsQuery}
-        renderRow={(booking) => <BookingTile booking={booking} />}
+        renderRow={renderBooking}
         empty={
           <EmptyState
             icon="calendar-heart"

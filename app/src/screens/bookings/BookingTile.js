@@ -11,6 +11,7 @@ import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/device';
 import { layout } from '../../styles/layout';
+import { colours } from '../../styles/theme';
 import { appendZoneLabel, formatRelativeDay } from '../../utils/localTime';
 import { LiveWalkDetails } from '../walks/LiveWalkDetails';
 
@@ -61,6 +62,13 @@ export function BookingTile({ booking }) {
       </View>
       <View style={layout.divider} />
       {isLiveWalk ? <LiveWalkDetails bookingId={id} /> : <ScheduleDetails booking={booking} />}
+      {booking.canReview && (
+        <IconText icon="star" iconColour={colours.star}>
+          <Text variant="label" colour={colours.primary}>
+            Leave a review
+          </Text>
+        </IconText>
+      )}
     </Card>
   );
 }

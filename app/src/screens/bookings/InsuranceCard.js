@@ -1,12 +1,15 @@
+import { isActive } from '@maplehound/rules/bookingStates';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { Text } from '../../components/Text';
 import { useConfig } from '../../hooks/account';
 import { layout } from '../../styles/layout';
+import { hasStarted } from './bookingHistory';
 
 export function InsuranceCard({ booking }) {
   const config = useConfig();
+  if (!isActive(booking) && !hasStarted(booking)) return null;
   return (
     <Card style={layout.row}>
       <IconBadge icon="shield-check-outline" tone="info" size={48} />

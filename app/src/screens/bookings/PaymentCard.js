@@ -1,5 +1,8 @@
+import { isActive } from '@maplehound/rules/bookingStates';
 import { formatMoment, formatMoney } from '@maplehound/rules/format';
 import { cardName } from '@maplehound/rules/words';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
 import { ValueRow } from '../../components/ValueRow';
@@ -14,16 +17,24 @@ const TRANSACTIONS = [
 ];
 
 function EarningsCard({ booking }) {
+  const navigation = useNavigation();
   if (booking.earningsCents === 0) return null;
   const isReduced = booking.earningsCents < booking.price.subtotalCents;
   return (
     <Card>
       <ValueRow
         isTotal
-        label="You earn"
+        label={isActive(booking) ? 'You earn' : 'You earned'}
         detail={isReduced ? 'After the owner’s refund' : formatSubtotalFormula(booking)}
         value={formatMoney(booking.earningsCents)}
       />
+      {!isActive(booking) && (
+        <Button
+          kind="outlined"
+          label="View payouts"
+          onPress={() => navigation.navigate('Payouts', undefined, { pop: true })}
+        />
+      )}
     </Card>
   );
 }
@@ -39,6 +50,11 @@ export function PaymentCard({ booking }) {
           {formatMoney(money[field])} {label} {cardName(card)}
         </IconText>
       ))}
+      {booking.cancellation?.basis === 'late' && (
+        <IconText large icon="calendar-remove-outline">
+          It’s within 48 hours of the start, so cancelling refunds half.
+        </IconText>
+      )}
       {booking.cancellation?.basis === 'early' && (
         <IconText large icon="calendar-remove-outline">
           Full refund before {formatMoment(booking.fullRefundEnds)} Half after that.

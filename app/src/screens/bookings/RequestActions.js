@@ -5,10 +5,12 @@ import { useShowDialog } from '../../context/DialogHost';
 import { useShowToast } from '../../context/ToastHost';
 import { useAcceptBooking, useDeclineBooking } from '../../hooks/bookings';
 import { layout } from '../../styles/layout';
+import { getStatusMessage } from './statusMessages';
 
-function getAcceptMessage({ status }) {
-  if (status === 'requested') return 'We’re confirming the payment, and will tell you when it’s done.';
-  if (status === 'cancelled') return 'The payment didn’t go through, so this booking is cancelled.';
+function getAcceptMessage(booking) {
+  if (booking.status === 'requested')
+    return 'We’re confirming the payment, and will tell you when it’s done.';
+  if (booking.status === 'cancelled') return getStatusMessage(booking);
   return 'Accepted. The booking is confirmed.';
 }
 

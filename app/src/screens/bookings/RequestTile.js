@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
 import { Pill } from '../../components/Pill';
+import { Strip } from '../../components/Strip';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/device';
@@ -41,7 +42,11 @@ export function RequestTile({ booking }) {
           </Text>
         </View>
       </Tappable>
-      <RequestActions booking={booking} />
+      {booking.isConfirming ? (
+        <Strip icon="credit-card-clock-outline">You accepted. We’re confirming the payment.</Strip>
+      ) : (
+        <RequestActions booking={booking} />
+      )}
     </Card>
   );
 }

@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../styles/layout';
+import { hasStarted } from './bookingHistory';
 
 /** Returns the label of the button that opens the Walk screen, or null if that screen has nothing to show. */
-function getOpenWalkLabel({ side, status, history }) {
+function getOpenWalkLabel(booking) {
+  const { side, status } = booking;
   if (status === 'in_progress') return side === 'owner' ? 'Watch live' : 'Back to the walk';
   if (status === 'matched' && side === 'provider') return 'Go to the walk';
-  return history.some((entry) => entry.status === 'in_progress') ? 'Walk summary' : null;
+  return hasStarted(booking) ? 'Walk summary' : null;
 }
 
 const canBookAgain = (booking) => booking.side === 'owner' && !isActive(booking);

@@ -1,16 +1,33 @@
 import { isWalk } from '@maplehound/rules/bookingStates';
-import { dogNames, formatMoment } from '@maplehound/rules/format';
+import { dogNames, formatMoment, formatMoney } from '@maplehound/rules/format';
 import { firstName } from '@maplehound/rules/names';
+import { getLastActor, wasConfirmed } from './bookingHistory';
 
-function getCancelledMessage({ history, side }, otherName) {
-  const { by } = history.at(-1);
-  if (by === side) return 'You cancelled this booking.';
-  if (by === 'agent') return 'Our care team cancelled this booking.';
-  if (by !== 'system') return `${otherName} cancelled this booking.`;
-  const wasConfirmed = history.some(({ status }) => status === 'accepted' || status === 'matched');
-  return wasConfirmed
-    ? 'We cancelled this booking because its provider is no longer available.'
-    : 'The card couldn’t be charged, so this booking was cancelled.';
+function getCancellationCause(booking, otherName) {
+  const actor = getLastActor(booking);
+  const isOwner = booking.side === 'owner';
+  if (actor === booking.side) return 'You cancelled this booking.';
+  if (actor === 'agent') return 'Our care team cancelled this booking.';
+  if (actor !== 'system') return `${otherName} cancelled this booking.`;
+  if (!wasConfirmed(booking))
+    return `${isOwner ? 'Your' : 'The owner’s'} card was declined, so this booking is cancelled.`;
+  return isOwner
+    ? `We cancelled this booking because ${otherName} is no longer available.`
+    : 'We cancelled this booking because your profile was suspended.';
+}
+
+/** Returns the sentence that states what a cancelled `booking` costs its owner or earns its provider. */
+function getCancellationOutcome(booking) {
+  if (booking.side === 'provider') {
+    return booking.earningsCents > 0
+      ? `You still earn ${formatMoney(booking.earningsCents)}.`
+      : 'There’s no payout for it.';
+  }
+  const { chargedCents, refundedCents, refundOwedCents } = booking.money;
+  const refundCents = refundedCents + refundOwedCents;
+  if (chargedCents === 0) return 'You haven’t been charged.';
+  if (refundCents === 0) return 'There’s no refund for it.';
+  return `You get ${refundCents === chargedCents ? 'the full ' : ''}${formatMoney(refundCents)} back.`;
 }
 
 function getOwnerRequestMessage(booking, otherName) {
@@ -61,7 +78,9 @@ function getProviderMessage(booking, otherName) {
     case 'completed':
       return `All done. Thank you for looking after ${dogs}.`;
     case 'declined':
-      return 'This request was declined.';
+      return getLastActor(booking) === 'provider'
+        ? `You declined this request, and we told ${otherName}.`
+        : 'We declined this request for you, because you were no longer available on those dates.';
     case 'expired':
       return 'This request expired before it was answered.';
   }
@@ -71,7 +90,8 @@ function getProviderMessage(booking, otherName) {
 export function getStatusMessage(booking) {
   if (booking.isConfirming) return 'We’re confirming the payment. This usually takes a moment.';
   const otherName = booking.other && firstName(booking.other.name);
-  if (booking.status === 'cancelled') return getCancelledMessage(booking, otherName);
+  if (booking.status === 'cancelled')
+    return `${getCancellationCause(booking, otherName)} ${getCancellationOutcome(booking)}`;
   return booking.side === 'owner'
     ? getOwnerMessage(booking, otherName)
     : getProviderMessage(booking, otherName);

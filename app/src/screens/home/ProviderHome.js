@@ -1,45 +1,26 @@
-import { firstName } from '@maplehound/rules/names';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useMe } from '../../hooks/account';
 import { useBookings } from '../../hooks/bookings';
 import { useOpenTab } from '../../navigation/useOpenTab';
-import { colours } from '../../styles/theme';
-import { RequestTile } from '../bookings/RequestTile';
 import { TrackedWalkNotice } from '../walks/TrackedWalkNotice';
 import { BookingSections } from './BookingSections';
+import { EarningsBanner } from './EarningsBanner';
+import { ProviderSetupList } from './ProviderSetupList';
+import { RequestSection } from './RequestSection';
 
-export function ProviderHome() {
-  const me = useMe();
-  const requestsQuery = useBookings('provider', 'requests');
+/** `notice` is an optional element, rendered under the banner. */
+export function ProviderHome({ notice }) {
   const jobsQuery = useBookings('provider', 'confirmed');
   const openTab = useOpenTab();
-  const requests = requestsQuery.data ?? [];
 
   return (
     <Screen query={jobsQuery}>
-      <Banner>
-        <Text variant="display" colour={colours.onDark}>
-          Hello, {firstName(me.displayName)}
-        </Text>
-      </Banner>
+      <EarningsBanner />
+      {notice}
       <TrackedWalkNotice />
-      {requests.length > 0 && <Text variant="heading">New requests</Text>}
-      {requests.map((booking) => (
-        <RequestTile key={booking.id} booking={booking} />
-      ))}
-      {requestsQuery.hasNextPage && (
-        <Button
-          kind="plain"
-          label="Show more requests"
-          busy={requestsQuery.isFetchingNextPage}
-          onPress={requestsQuery.fetchNextPage}
-        />
-      )}
+      <RequestSection />
+      <ProviderSetupList />
       <QueryState query={jobsQuery}>
         {(jobs) =>
           jobs.length > 0 ? (

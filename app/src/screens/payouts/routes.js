@@ -1,1 +1,5 @@
-export const PAYOUT_ROUTES = {};
+import { PayoutsScreen } from './PayoutsScreen';
+
+export const PAYOUT_ROUTES = {
+  Payouts: { path: 'payouts', component: PayoutsScreen },
+};

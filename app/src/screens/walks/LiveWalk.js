@@ -33,6 +33,7 @@ function WalkRecord({ booking, walk }) {
   const isLive = booking.status === 'in_progress' && !walk.endedAt;
   const hasMap = useIsMapAvailable() && walk.points.length > 0;
   const toggleEvent = (eventId) => setSelectedEventId(eventId === selectedEventId ? null : eventId);
+  const openBooking = () => navigation.navigate('Booking', { id: booking.id }, { pop: true });
   const panelStyle = isWide ? styles.sidePanel : styles.bottomPanel;
 
   return (
@@ -50,6 +51,7 @@ function WalkRecord({ booking, walk }) {
         <ScrollView contentContainerStyle={[layout.column, layout.padded]}>
           <WalkerStatusRow booking={booking} walk={walk} isLive={isLive} />
           <WalkStats walk={walk} durationMinutes={booking.durationMinutes} isLive={isLive} />
+          {booking.canReview && <Button icon="star" label="Review this walk" onPress={openBooking} />}
           {walk.points.length === 0 && (
             <Strip icon="map-marker-off-outline">{getMissingRouteMessage(walk, isLive)}</Strip>
           )}
@@ -60,11 +62,7 @@ function WalkRecord({ booking, walk }) {
             selectedEventId={selectedEventId}
             onPressEvent={hasMap ? toggleEvent : null}
           />
-          <Button
-            kind="outlined"
-            label="Booking details"
-            onPress={() => navigation.navigate('Booking', { id: booking.id }, { pop: true })}
-          />
+          <Button kind="outlined" label="Booking details" onPress={openBooking} />
         </ScrollView>
       </View>
     </View>

@@ -1,0 +1,1 @@
+export const createReview = (http, review) => http.post('/reviews', review);
