@@ -37,6 +37,7 @@ export const MOVES = [
   { event: 'start',           services: WALKS, from: ['matched'],             to: 'in_progress', by: ['provider'],           stamps: 'startedAt' },
   { event: 'complete',        services: STAYS, from: ['in_progress'],         to: 'completed',   by: ['system'],             stamps: 'closedAt' },
   { event: 'complete',        services: WALKS, from: ['in_progress'],         to: 'completed',   by: ['provider', 'agent'],  stamps: 'closedAt' },
+  { event: 'complete',        services: WALKS, from: ['matched'],             to: 'completed',   by: ['agent'],              stamps: 'closedAt' },
   { event: 'swap',            services: WALKS, from: ['matched'],                                by: ['agent'] },
   { event: 'warnUnmatched',   services: WALKS, from: ['requested'],                              by: ['system'],             stamps: 'unmatchedNoticeAt' },
   { event: 'flagNotStarted',  services: WALKS, from: ['matched'],                                by: ['system'],             stamps: 'notStartedFlagAt' },

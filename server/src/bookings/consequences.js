@@ -1,5 +1,6 @@
 // What else happens, in the same transaction, when a booking makes a move.
 import { CONFIRMED_STATUSES, isWalk } from '@maplehound/rules/bookingStates';
+import { providerEarnings } from '@maplehound/rules/prices';
 import { addNotice } from '../notices/notices.js';
 import { raiseTicket } from '../tickets/systemTickets.js';
 import { assignRun, closeRun, releaseRun } from '../walks/runs.js';
@@ -30,7 +31,7 @@ async function declineOverlappingRequests(tx, stay) {
   }
 }
 
-async function afterCancelling(tx, booking, { by }) {
+async function handleCancellation(tx, booking, { by }) {
   if (isWalk(booking)) await releaseRun(tx, booking);
   await tellBoth(tx, booking, 'cancelled', { by: by.role, refundCents: booking.refundDueCents });
 }
@@ -54,12 +55,13 @@ const CONSEQUENCES = {
   captureDeclined: (tx, booking) => tellBoth(tx, booking, 'paymentFailed'),
   decline: (tx, booking) => tellOwner(tx, booking, 'declined'),
   expire: (tx, booking) => tellBoth(tx, booking, 'expired'),
-  cancel: afterCancelling,
-  loseProvider: afterCancelling,
+  cancel: handleCancellation,
+  loseProvider: handleCancellation,
   start: (tx, booking) => tellOwner(tx, booking, 'started'),
 
   async complete(tx, booking) {
-    if (isWalk(booking)) await closeRun(tx, booking);
+    // A run with no Start stays open, so that a record made offline can still be uploaded.
+    if (isWalk(booking) && booking.startedAt) await closeRun(tx, booking);
     await tellBoth(tx, booking, 'completed');
   },
 
@@ -70,6 +72,9 @@ const CONSEQUENCES = {
     await assignRun(tx, walk);
     await tellBoth(tx, walk, 'confirmed');
   },
+
+  refund: (tx, booking) =>
+    tellProvider(tx, booking, 'earningsReduced', { earningsCents: providerEarnings(booking) }),
 
   warnUnmatched: (tx, walk) => tellOwner(tx, walk, 'walkUnmatched'),
 

@@ -4,6 +4,12 @@ import { PAGE_LIMIT } from '../core/paging.js';
 
 export const pageNumber = () => yup.number().label('The page').integer().min(1).max(5000).default(1);
 
+/** The query of a page with tabs. `list` is a key of `lists`, by default the first. */
+export function createListSchema(lists) {
+  const names = Object.keys(lists);
+  return yup.object({ list: yup.string().oneOf(names).default(names[0]), page: pageNumber() });
+}
+
 /** One page of an ordered query, for the `pager` part. */
 export async function readPage(query, number) {
   const rows = await query.limit(PAGE_LIMIT).offset((number - 1) * PAGE_SIZE);

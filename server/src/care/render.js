@@ -8,6 +8,8 @@ import { periodOf } from '../bookings/noticeKinds.js';
 import { localStamp } from '../core/zones.js';
 import { photoLinks } from '../photos/links.js';
 import { takeFlash } from './cookies.js';
+import * as labels from './labels.js';
+import { countOpenEmergencies } from './pages/tickets.js';
 import { sections } from './sections.js';
 
 const VIEWS = fileURLToPath(new URL('views', import.meta.url));
@@ -17,17 +19,20 @@ const helpers = {
   ...format,
   ...names,
   ...words,
+  ...labels,
   iconPath: (name) => icons[`mdi-${name}`.replace(/-(.)/g, (_, letter) => letter.toUpperCase())],
   momentIn: (instant, zone) => format.formatMoment(localStamp(instant, zone)),
   periodOf,
 };
 
-const sidebar = (ctx, path) =>
+const getFirstSegment = (path) => path.split('/')[1];
+
+const loadSidebar = (ctx, path) =>
   Promise.all(
     sections.map(async (section) => ({
       ...section,
       count: await section.count?.(ctx),
-      isCurrent: section.path === `/${path.split('/')[1]}`,
+      isCurrent: Object.keys(section.pages).some((key) => getFirstSegment(key) === getFirstSegment(path)),
     })),
   );
 
@@ -38,8 +43,13 @@ export async function renderPage(ctx, request, response, view, data) {
     now: ctx.clock.now(),
     photoOf: (id) => photoLinks(ctx, id),
     agent,
-    sidebar: agent && (await sidebar(ctx, request.path)),
-    flash: takeFlash(ctx, request, response),
+    sidebar: agent && (await loadSidebar(ctx, request.path)),
+    emergencyCount: agent ? await countOpenEmergencies(ctx) : 0,
+    // The banner counts only the emergencies that the page itself does not show.
+    shownEmergencyCount: 0,
+    // A poll from any open tab must not consume the message that follows a form's redirect.
+    flash: request.get('Live-Refresh') ? null : takeFlash(ctx, request, response),
+    refreshUrl: null,
     problem: null,
     postedTo: null,
     fields: {},

@@ -17,16 +17,25 @@ import { signInRouter } from './signIn.js';
 async function showPage(ctx, page, request, response, form) {
   const input = page.input && validate(page.input, request.query);
   const data = await page.load(ctx, { agent: request.agent, params: request.params, input });
-  await renderPage(ctx, request, response, page.view, { ...data, ...form });
+  await renderPage(ctx, request, response, page.view, {
+    refreshUrl: `/care${request.url}`,
+    ...data,
+    ...form,
+  });
 }
+
+/** Fills the parameters of a page key, such as 'GET /tickets/:id'. */
+const buildPageUrl = (pageKey, params) =>
+  `/care${splitRouteKey(pageKey).path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]))}`;
 
 /** The action and its record commit together. A refusal shows the form again, with what was typed. */
 async function submitForm(ctx, form, request, response) {
   const { agent, params, body = {} } = request;
   try {
     const input = form.input && validate(form.input, body);
+    const prepared = await form.prepare?.(ctx, { params, input });
     const outcome = await inTransaction(ctx, async (tx) => {
-      const done = await form.act(tx, { agent, params, input });
+      const done = await form.act(tx, { agent, params, input, prepared });
       await recordAction(tx, agent.id, done);
       return done;
     });
@@ -38,6 +47,7 @@ async function submitForm(ctx, form, request, response) {
       fields: error.body.fields ?? {},
       typed: body,
       postedTo: `/care${request.path}`,
+      refreshUrl: buildPageUrl(form.page, params),
     };
     await showPage(ctx, carePages[form.page], request, response.status(error.status), refused);
   }

@@ -23,12 +23,12 @@ export const operationsOf = (ctx, bookingId) => selectOperations(ctx, { bookingI
  * Step 1: records the intent, with its arguments frozen. A request carries it out as soon as it commits.
  * A sweep leaves it to the payment sweep, so that a slow processor cannot hold deadlines up.
  */
-export async function openOperation(tx, bookingId, { kind, amountCents, target }) {
+export async function openOperation(tx, bookingId, { kind, amountCents, target, runId }) {
   const createdAt = tx.clock.now();
   const nextAttemptAt = tx.inBackground ? createdAt : later(createdAt, RETRY_MS);
   const [operation] = await tx
     .db('paymentOperations')
-    .insert({ bookingId, kind, amountCents, target, createdAt, nextAttemptAt }, '*');
+    .insert({ bookingId, kind, amountCents, target, runId, createdAt, nextAttemptAt }, '*');
   if (tx.inBackground) return;
   // The decision stands whatever happens next: the sweep finishes what this cannot.
   tx.afterCommit((ctx) =>
@@ -88,9 +88,16 @@ async function recordAnswer(tx, { id, bookingId }, reply) {
   }
 }
 
+async function notifyRunWalker(tx, { runId, bookingId, status, amountCents }) {
+  const { walkerId } = await tx.db('walkRuns').where({ id: runId }).first('walkerId');
+  const noticeKind = status === 'approved' ? 'payoutSent' : 'payoutFailed';
+  await addNotice(tx, walkerId, noticeKind, { bookingId, details: { amountCents } });
+}
+
 async function reportAnswer(tx, booking, operation) {
-  const { kind, status, amountCents } = operation;
-  if (kind === 'payout') await recordPayoutAnswer(tx, booking, operation);
+  const { kind, status, amountCents, runId } = operation;
+  if (runId) await notifyRunWalker(tx, operation);
+  else if (kind === 'payout') await recordPayoutAnswer(tx, booking, operation);
   if (kind === 'refund' && status === 'approved') {
     await addNotice(tx, booking.ownerId, 'refunded', { bookingId: booking.id, details: { amountCents } });
   }

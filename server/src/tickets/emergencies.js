@@ -10,17 +10,7 @@ import { inTransaction } from '../core/database.js';
 import { conflict } from '../core/errors.js';
 import { workThroughDue } from '../core/sweeper.js';
 import { addNotice } from '../notices/notices.js';
-
-export const presentTicket = ({ id, bookingId, priority, body, status, answer, createdAt, resolvedAt }) => ({
-  id,
-  bookingId,
-  priority,
-  body,
-  status,
-  answer,
-  createdAt,
-  resolvedAt,
-});
+import { presentTicket } from './tickets.js';
 
 /** Needs no text and has no rate limit. A second tap returns the ticket that is already open. */
 export const raiseEmergency = (ctx, userId, { bookingId, body }) =>

@@ -2,9 +2,9 @@ import { formatRate } from '@maplehound/rules/format';
 import { PROVINCES, cityTermsSchema, newCitySchema, rateToPercent } from '@maplehound/rules/schemas/city';
 import * as yup from 'yup';
 import { addCity, changeCityTerms, findCityNamed, listCities, lockCity } from '../../cities/cities.js';
-import { conflict, notFound } from '../../core/errors.js';
+import { notFound } from '../../core/errors.js';
 import { CANADIAN_ZONES } from '../../core/zones.js';
-import { actionsOn } from '../actions.js';
+import { actionsOn, requireNoNewerAction } from '../actions.js';
 
 const summarise = (terms) =>
   `Walks ${terms.walksEnabled ? 'on' : 'off'} at ${formatRate(terms.shortWalkCents)} and ${formatRate(terms.longWalkCents)}; ${terms.taxName} ${terms.taxPercent}%`;
@@ -64,13 +64,7 @@ export const citySection = {
       async act(tx, { params, input: { lastActionId, ...terms } }) {
         const { city } = await requireCity(tx, params.name);
         await lockCity(tx, city);
-        const [latest] = await actionsOn(tx, city);
-        if (latest && latest.id !== lastActionId) {
-          throw conflict(
-            'changed',
-            `${latest.agentName} changed ${city} while you had it open. Read their change below, then save again if yours still stands.`,
-          );
-        }
+        await requireNoNewerAction(tx, { subjectId: city, subjectName: city, lastActionId });
         await changeCityTerms(tx, city, terms);
         return {
           action: 'Changed the city',

@@ -1,13 +1,12 @@
 import { WAITING_STATUSES, isWalk, shownStatus } from '@maplehound/rules/bookingStates';
-import { dogNames } from '@maplehound/rules/format';
 import { id } from '@maplehound/rules/schemas/fields';
 import * as yup from 'yup';
-import { findUser } from '../../accounts/users.js';
-import { findBooking } from '../../bookings/records.js';
 import { notFound } from '../../core/errors.js';
 import { assignWalker, rankWalkers } from '../../walks/matching.js';
 import { actionsOn } from '../actions.js';
-import { countUpTo100, pageNumber, readPage } from '../paging.js';
+import { loadBookingSummary } from '../bookingDetails.js';
+import { formatBookingTitle } from '../labels.js';
+import { countUpTo100, createListSchema, readPage } from '../paging.js';
 
 const LISTS = {
   waiting: { label: 'Waiting', statuses: WAITING_STATUSES, empty: 'Every walk has a walker.' },
@@ -15,8 +14,8 @@ const LISTS = {
   underway: { label: 'Under way', statuses: ['in_progress'], empty: 'Nobody is out walking right now.' },
 };
 
-/** Active walks in these statuses, the most urgent first. */
-export const walksIn = (ctx, statuses) =>
+/** Returns a query for the active walks in `statuses`, by earliest window. */
+export const queryWalks = (ctx, statuses) =>
   ctx
     .db('bookings as b')
     .leftJoin('users as owner', 'owner.id', 'b.ownerId')
@@ -33,38 +32,33 @@ export const walksIn = (ctx, statuses) =>
       'run.lastSignalAt',
     );
 
-const listPage = {
-  view: 'walks/list',
-  input: yup.object({ list: yup.string().oneOf(Object.keys(LISTS)).default('waiting'), page: pageNumber() }),
-  load: async (ctx, { input }) => ({
-    title: 'Walks',
-    lists: LISTS,
-    list: input.list,
-    walks: await readPage(walksIn(ctx, LISTS[input.list].statuses), input.page),
-  }),
-};
-
 export const walkSection = {
   path: '/walks',
   label: 'Walks',
   icon: 'dog-side',
-  count: (ctx) => countUpTo100(ctx, walksIn(ctx, ['requested'])),
+  count: (ctx) => countUpTo100(ctx, queryWalks(ctx, ['requested'])),
   pages: {
-    'GET /': listPage,
-    'GET /walks': listPage,
+    'GET /walks': {
+      view: 'walks/list',
+      input: createListSchema(LISTS),
+      load: async (ctx, { input }) => ({
+        title: 'Walks',
+        lists: LISTS,
+        list: input.list,
+        walks: await readPage(queryWalks(ctx, LISTS[input.list].statuses), input.page),
+      }),
+    },
 
     'GET /walks/:id': {
       view: 'walks/match',
       async load(ctx, { params }) {
-        const walk = await findBooking(ctx, params.id);
-        if (!walk || !isWalk(walk) || !shownStatus(walk.status)) throw notFound('walk');
+        const summary = await loadBookingSummary(ctx, params.id);
+        const walk = summary.booking;
+        if (!isWalk(walk) || !shownStatus(walk.status)) throw notFound('walk');
         const canAssign = ['requested', 'matched'].includes(walk.status);
         return {
-          title: `Walk for ${dogNames(walk.dogs)}`,
-          walk,
-          status: shownStatus(walk.status),
-          owner: await findUser(ctx, walk.ownerId),
-          walker: walk.providerId && (await findUser(ctx, walk.providerId)),
+          ...summary,
+          title: formatBookingTitle(walk),
           candidates: canAssign ? await rankWalkers(ctx, walk) : null,
           actions: await actionsOn(ctx, walk.id),
         };

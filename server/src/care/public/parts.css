@@ -28,6 +28,17 @@
   grid-template-columns: repeat(auto-fit, minmax(min(220px, 100%), 1fr));
   gap: 16px;
 }
+.columns.wide {
+  grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
+}
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+.nowrap {
+  white-space: nowrap;
+}
 .card {
   display: flex;
   flex-direction: column;
@@ -61,6 +72,7 @@
 }
 .person > span:last-child {
   min-width: 0;
+  overflow-wrap: anywhere;
 }
 .avatar {
   display: grid;
@@ -91,45 +103,6 @@
   border-color: var(--primary);
   color: var(--primary);
   font-weight: 600;
-}
-
-.table {
-  position: relative;
-  overflow-x: auto;
-}
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-th,
-td {
-  padding: 12px;
-  text-align: left;
-}
-th:first-child,
-td:first-child {
-  padding-left: 0;
-}
-th:last-child,
-td:last-child {
-  padding-right: 0;
-}
-th {
-  padding-top: 0;
-  color: var(--quiet);
-  font-size: 14px;
-  font-weight: 400;
-  white-space: nowrap;
-}
-td {
-  max-width: 280px;
-  border-top: 1px solid var(--divider);
-}
-tr:last-child td {
-  padding-bottom: 4px;
-}
-.end {
-  text-align: right;
 }
 
 .facts {
@@ -182,6 +155,9 @@ tr:last-child td {
   background: var(--card);
   color: inherit;
   font: inherit;
+}
+.field textarea {
+  resize: vertical;
 }
 .field [aria-invalid='true'] {
   border: 2px solid var(--error);

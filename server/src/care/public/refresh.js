@@ -1,29 +1,34 @@
-// Keeps the parts of a page marked data-live up to date, without touching a form or the keyboard's place.
-const REFRESH_MS = 4000;
+// Polls the page and updates its `data-live` regions. Forms are outside those regions, so typed text is kept.
+const REFRESH_INTERVAL_MS = 4000;
 
-function replaceContent(region, fresh) {
-  if (!fresh || fresh.innerHTML === region.innerHTML) return;
-  const focusedLink = region.contains(document.activeElement) && document.activeElement.getAttribute('href');
-  region.replaceChildren(...fresh.childNodes);
-  if (focusedLink) region.querySelector(`a[href="${CSS.escape(focusedLink)}"]`)?.focus();
+function replaceContent(region, freshRegion) {
+  if (!freshRegion || freshRegion.innerHTML === region.innerHTML) return;
+  const focusedHref = region.contains(document.activeElement) && document.activeElement.getAttribute('href');
+  region.replaceChildren(...freshRegion.childNodes);
+  if (focusedHref)
+    region.querySelector(`a[href="${CSS.escape(focusedHref)}"]`)?.focus({ preventScroll: true });
 }
 
-async function refresh() {
-  const response = await fetch(location.href, { signal: AbortSignal.timeout(2 * REFRESH_MS) });
-  if (!response.ok || response.redirected) throw new Error('The page is not available.');
+async function refreshRegions() {
+  const response = await fetch(document.body.dataset.refreshUrl, {
+    headers: { 'Live-Refresh': 'true' },
+    signal: AbortSignal.timeout(2 * REFRESH_INTERVAL_MS),
+  });
+  if (!response.ok || response.redirected)
+    throw new Error(`Refresh failed: status ${response.status} from ${response.url}`);
   const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+  document.title = page.title;
   for (const region of document.querySelectorAll('[data-live]')) {
     replaceContent(region, page.querySelector(`[data-live="${region.dataset.live}"]`));
   }
 }
 
-// An agent must not mistake a dead page for a quiet night.
-const showStale = (isStale) => (document.getElementById('stale').hidden = !isStale);
+const setStale = (isStale) => (document.getElementById('stale').hidden = !isStale);
 setInterval(
   () =>
-    refresh().then(
-      () => showStale(false),
-      () => showStale(true),
+    refreshRegions().then(
+      () => setStale(false),
+      () => setStale(true),
     ),
-  REFRESH_MS,
+  REFRESH_INTERVAL_MS,
 );

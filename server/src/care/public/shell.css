@@ -24,6 +24,10 @@
   outline: 3px solid var(--bannerEnd);
   outline-offset: 2px;
 }
+/* Keeps a focused control clear of the sticky emergency banner. */
+html {
+  scroll-padding-top: 72px;
+}
 body {
   margin: 0;
   min-height: 100vh;
@@ -80,23 +84,24 @@ a {
   text-decoration: none;
 }
 .sidebar {
-  display: flex;
-  flex-direction: column;
-  gap: 16px;
-  padding: 16px;
+  display: grid;
+  grid-template-columns: 1fr auto;
+  gap: 8px;
+  padding: 8px 16px 12px;
   background: var(--card);
   border-bottom: 1px solid var(--divider);
 }
 .sidebar nav {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-area: 2 / 1 / auto / -1;
   gap: 4px;
 }
 .sidebar nav a {
+  position: relative;
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 44px;
+  min-height: 48px;
   padding: 0 12px;
   border-radius: 8px;
   color: var(--text);
@@ -106,27 +111,32 @@ a {
 .sidebar nav a:hover {
   background: var(--page);
 }
-.sidebar nav a[aria-current] {
-  background: var(--green);
-  font-weight: 600;
-}
 .sidebar nav .icon {
   color: var(--primary);
-  font-size: 18px;
+  font-size: 20px;
+}
+.sidebar nav a[aria-current] {
+  background: var(--primary);
+  color: var(--onDark);
+  font-weight: 600;
+}
+.sidebar nav a[aria-current] .icon {
+  color: inherit;
 }
 .sidebar form {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
+  overflow-wrap: anywhere;
 }
 .count {
   margin-left: auto;
   min-width: 24px;
   padding: 0 7px;
   border-radius: 20px;
-  background: var(--primary);
-  color: var(--onDark);
+  background: var(--stone);
+  color: var(--text);
   font-size: 14px;
   font-weight: 600;
   line-height: 24px;
@@ -134,6 +144,7 @@ a {
 }
 .count.urgent {
   background: var(--error);
+  color: var(--onDark);
 }
 main {
   display: flex;
@@ -150,6 +161,31 @@ main.alone {
   padding-top: 12vh;
 }
 
+@media (width < 900px) {
+  .sidebar > .strip,
+  .sidebar form .quiet {
+    display: none;
+  }
+  .sidebar nav {
+    grid-template-columns: repeat(auto-fit, minmax(max(68px, 12%), 1fr));
+  }
+  .sidebar nav a {
+    flex-direction: column;
+    gap: 0;
+    padding: 6px 0;
+    font-size: 12px;
+  }
+  .sidebar .count {
+    position: absolute;
+    top: 2px;
+    left: calc(50% + 8px);
+    min-width: 18px;
+    padding: 0 5px;
+    font-size: 12px;
+    line-height: 18px;
+  }
+}
+
 @media (min-width: 900px) {
   body {
     display: flex;
@@ -157,17 +193,20 @@ main.alone {
   .sidebar {
     position: sticky;
     top: 0;
+    display: flex;
     flex: none;
-    width: 248px;
+    flex-direction: column;
+    gap: 24px;
+    width: 256px;
     height: 100vh;
-    padding: 24px 16px;
+    padding: 16px;
     border-right: 1px solid var(--divider);
     border-bottom: 0;
     overflow-y: auto;
   }
   .sidebar nav {
     flex: 1;
-    flex-flow: column nowrap;
+    align-content: start;
   }
   main {
     padding: 32px 24px;

@@ -1,0 +1,42 @@
+// Each condition matches an index in 010_care_tool.js.
+const UUID_IN_TEXT = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
+const MIN_PHONE_DIGITS = 4;
+
+const toPrefixPattern = (text) => `${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** Returns a query for users by id, by the last digits of the phone, or by the start of the e-mail or name words. */
+export function searchPeople(ctx, text) {
+  const people = ctx.db('users').whereNull('deletedAt').orderBy(['displayName', 'id']);
+  const id = UUID_IN_TEXT.exec(text)?.[0];
+  if (id) return people.where({ id });
+
+  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  if (digits.length >= MIN_PHONE_DIGITS && !/\p{L}/u.test(text))
+    return people.whereRaw('reverse(phone) like ?', [toPrefixPattern([...digits].reverse().join(''))]);
+
+  const words = text.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu);
+  return people.where((match) => {
+    match.where('email', 'like', toPrefixPattern(text.toLowerCase()));
+    if (!words || text.includes('@')) return;
+    match.orWhereRaw(`to_tsvector('simple', fold_name(display_name)) @@ to_tsquery('simple', fold_name(?))`, [
+      words.map((word) => `${word}:*`).join(' & '),
+    ]);
+  });
+}
+
+/** Returns a query for bookings with both parties' names: active ones first, then by latest start. */
+export const queryBookings = (ctx) =>
+  ctx
+    .db('bookings as b')
+    .leftJoin('users as owner', 'owner.id', 'b.ownerId')
+    .leftJoin('users as provider', 'provider.id', 'b.providerId')
+    .orderByRaw('b.active desc, b.start_at desc, b.id desc')
+    .select('b.*', 'owner.displayName as ownerName', 'provider.displayName as providerName');
+
+/** Finds bookings by id, or by the 12 hexadecimal digits that end an insurance reference. */
+export async function searchBookings(ctx, text) {
+  const id = UUID_IN_TEXT.exec(text)?.[0];
+  if (id) return queryBookings(ctx).where('b.id', id);
+  const suffix = /[0-9A-F]{12}$/.exec(text.toUpperCase().replace(/[^0-9A-Z]/g, ''))?.[0];
+  return suffix ? queryBookings(ctx).whereRaw('right(b.insurance_ref, 12) = ?', [suffix]) : [];
+}

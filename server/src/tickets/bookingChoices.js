@@ -1,0 +1,31 @@
+import { shownStatus } from '@maplehound/rules/bookingStates';
+import { canRaiseEmergency } from '@maplehound/rules/deadlines';
+import { PAGE_SIZE } from '@maplehound/rules/limits';
+import { prepared } from '../core/database.js';
+import { localStamp } from '../core/zones.js';
+
+const selectNearestBookings = prepared(`
+  select id, service_type, status, dogs, time_zone, start_at, end_at, closed_at from bookings
+  where requested_at is not null
+    and (owner_id = :userId or (provider_id = :userId and (service_type <> 'walk' or confirmed_at is not null)))
+  order by id is not distinct from :bookingId desc, status = 'in_progress' desc,
+    greatest(start_at - :now, :now - end_at, interval '0'), active desc, id
+  limit ${PAGE_SIZE}`);
+
+/**
+ * Lists the bookings, in either role, that a ticket can be tied to: `bookingId` first, then those in progress,
+ * then the nearest in time.
+ */
+export async function listBookingChoices(ctx, userId, { bookingId = null }) {
+  const now = ctx.clock.now();
+  const bookings = await selectNearestBookings(ctx, { userId, bookingId, now });
+  return bookings.map((booking) => ({
+    id: booking.id,
+    serviceType: booking.serviceType,
+    status: shownStatus(booking.status),
+    dogs: booking.dogs,
+    start: localStamp(booking.startAt, booking.timeZone),
+    end: localStamp(booking.endAt, booking.timeZone),
+    canRaiseEmergency: canRaiseEmergency(booking, now),
+  }));
+}
