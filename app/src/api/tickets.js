@@ -1,2 +1,6 @@
+export const fetchTickets = (http, cursor) => http.get('/tickets', { params: { cursor } });
+export const fetchTicketBookings = (http, bookingId) =>
+  http.get('/tickets/bookings', { params: { bookingId } });
+export const createTicket = (http, ticket) => http.post('/tickets', ticket);
 export const createEmergencyTicket = (http, bookingId) =>
-  http.post('/tickets', { priority: 'emergency', bookingId });
+  createTicket(http, { priority: 'emergency', bookingId });
