@@ -5,13 +5,16 @@ import { colours, space } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+// More full-size circles than this leave no room for the label at 320 px.
+const MAX_FULL_SIZE_STEPS = 4;
+
 /** The wizard's progress indicator. `currentIndex` is zero-based. */
 export const StepCircles = ({ labels, currentIndex }) => (
   <View
     accessible
     role="img"
     aria-label={`Step ${currentIndex + 1} of ${labels.length}: ${labels[currentIndex]}`}
-    style={styles.steps}
+    style={[styles.steps, labels.length > MAX_FULL_SIZE_STEPS && styles.compactSteps]}
   >
     {labels.map((label, index) => (
       <Fragment key={label}>
@@ -20,6 +23,7 @@ export const StepCircles = ({ labels, currentIndex }) => (
           style={[
             layout.centre,
             styles.circle,
+            labels.length > MAX_FULL_SIZE_STEPS && styles.compactCircle,
             index < currentIndex && styles.done,
             index === currentIndex && styles.reached,
           ]}
@@ -55,6 +59,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.m,
   },
   circle: { width: 32, height: 32, borderRadius: 16, backgroundColor: colours.page },
+  compactSteps: { gap: space.xs },
+  compactCircle: { width: 26, height: 26 },
   link: { flex: 1, height: 2, backgroundColor: colours.divider },
   done: { backgroundColor: colours.green },
   reached: { backgroundColor: colours.primary },

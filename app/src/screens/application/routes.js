@@ -1,1 +1,9 @@
-export const APPLICATION_ROUTES = {};
+import { ApplicationScreen } from './ApplicationScreen';
+import { ApplicationWizardScreen } from './ApplicationWizardScreen';
+import { ListingEditorScreen } from './ListingEditorScreen';
+
+export const APPLICATION_ROUTES = {
+  Application: { path: 'application', component: ApplicationScreen },
+  ApplicationWizard: { path: 'application/form', component: ApplicationWizardScreen },
+  ListingEditor: { path: 'application/edit/:id', component: ListingEditorScreen },
+};
