@@ -2,6 +2,7 @@
 import { openDatabase } from '@maplehound/server/core/database';
 import { createLog } from '@maplehound/server/core/log';
 import { createServer } from '@maplehound/server/createServer';
+import { createStandInIssuer } from './standIns/issuer.js';
 import { startMailServer } from './standIns/mail.js';
 import { processorPages } from './standIns/processor/pages.js';
 import { createStandInProcessor } from './standIns/processor/processor.js';
@@ -39,9 +40,16 @@ export async function startBackend({
   const standInUrl = `http://${hostname}:${site.port}`;
   // Sharing the pool is safe, because the server calls the processor with no transaction open.
   const processor = await createStandInProcessor({ db, clock, pagesUrl: standInUrl });
-  site.app.use(mail.pages, processorPages(processor), tilePages);
+  const issuer = await createStandInIssuer({ siteUrl: standInUrl, clock });
+  site.app.use(mail.pages, processorPages(processor), tilePages, issuer.router);
 
-  const settings = { ...DEV_SETTINGS, databaseUrl, appUrl, smtpUrl: mail.url };
+  const settings = {
+    ...DEV_SETTINGS,
+    databaseUrl,
+    appUrl,
+    smtpUrl: mail.url,
+    socialIssuers: [issuer.config],
+  };
   const parts = { settings, db, log, clock, processor, rateLimits };
   const server = createServer(parts);
   settings.publicUrl = `http://${hostname}:${(await server.listen({ port: apiPort, host })).port}`;
@@ -52,6 +60,7 @@ export async function startBackend({
     server,
     ctx: server.ctx,
     mail,
+    issuer,
     site,
     apiUrl: settings.publicUrl,
     standInUrl,

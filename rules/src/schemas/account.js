@@ -52,6 +52,14 @@ export const codeEntrySchema = codeRequestSchema.shape({
 });
 export const loginSchema = codeRequestSchema.shape({ code: signInCode() });
 export const refreshSchema = yup.object({ refreshToken: typedString().required().max(200) });
+export const socialSignInSchema = yup.object({
+  issuer: typedString().required().max(500),
+  idToken: typedString().required().max(10_000),
+  nonce: typedString().required().min(16).max(200),
+});
+
+/** The notice topics whose e-mail can be switched off. Any other topic, such as 'receipts', is always sent. */
+export const OPTIONAL_EMAIL_TOPICS = ['bookings', 'messages', 'support', 'application', 'payouts'];
 
 export const profileSchema = yup.object({
   displayName: line('Your name', 40).required('Enter your name.'),
@@ -61,6 +69,9 @@ export const profileSchema = yup.object({
   photoId: id().nullable(),
 });
 
-export const profileChangeSchema = profileSchema
-  .partial()
-  .shape({ roles: yup.array(choice(['owner', 'provider'], 'Choose owner or provider.')).max(2) });
+export const profileChangeSchema = profileSchema.partial().shape({
+  roles: yup.array(choice(['owner', 'provider'], 'Choose owner or provider.')).max(2),
+  mutedTopics: yup
+    .array(choice(OPTIONAL_EMAIL_TOPICS, 'That kind of email can’t be switched off.'))
+    .max(OPTIONAL_EMAIL_TOPICS.length),
+});

@@ -1,7 +1,13 @@
-import { loginSchema, profileChangeSchema, refreshSchema } from '@maplehound/rules/schemas/account';
+import {
+  loginSchema,
+  profileChangeSchema,
+  refreshSchema,
+  socialSignInSchema,
+} from '@maplehound/rules/schemas/account';
 import { endSessions, refreshSession, startSession } from './sessions.js';
 import { redeemCode, sendCode, spendCodeAllowance } from './signInCodes.js';
-import { accountFor, changeAccount, showAccount } from './users.js';
+import { signInWithIdToken } from './socialSignIn.js';
+import { findOrCreateUserId, showAccount, updateAccount } from './users.js';
 
 export const accountRoutes = {
   'POST /auth/login': {
@@ -11,11 +17,19 @@ export const accountRoutes = {
       const attempt = { ...input, audience: 'user', networkAddress: request.ip };
       if (input.code) {
         await redeemCode(ctx, attempt);
-        return startSession(ctx, await accountFor(ctx, input.email));
+        return startSession(ctx, await findOrCreateUserId(ctx, input.email));
       }
       await spendCodeAllowance(ctx, attempt);
       await sendCode(ctx, attempt);
       return { sent: true };
+    },
+  },
+  'POST /auth/social': {
+    access: 'public',
+    input: socialSignInSchema,
+    async run(ctx, { input, request }) {
+      await ctx.spend('codesForNetwork', request.ip);
+      return signInWithIdToken(ctx, input);
     },
   },
   'POST /auth/refresh': {
@@ -28,6 +42,6 @@ export const accountRoutes = {
   'PATCH /me': {
     access: 'user',
     input: profileChangeSchema,
-    run: (ctx, { user, input }) => changeAccount(ctx, user.id, input),
+    run: (ctx, { user, input }) => updateAccount(ctx, user.id, input),
   },
 };

@@ -2,11 +2,13 @@ import { publicName } from '@maplehound/rules/names';
 import { profileSchema } from '@maplehound/rules/schemas/account';
 import { requireCityNamed } from '../cities/cities.js';
 import { inTransaction, prepared } from '../core/database.js';
-import { signedOut } from '../core/errors.js';
+import { invalid, signedOut } from '../core/errors.js';
 import { validate } from '../core/validate.js';
 import { photoLinks } from '../photos/links.js';
 import { requireOwnPhotos } from '../photos/photos.js';
-import { openDraftProfile } from '../providers/profiles.js';
+import { lockProvider, openDraftProfile } from '../providers/profiles.js';
+
+const CITY_LOCKED_STATUSES = ['pending', 'approved', 'suspended'];
 
 const selectUser = prepared('select * from users where id = :id');
 
@@ -19,8 +21,8 @@ export async function lockUser(tx, id) {
   return user;
 }
 
-/** The id of the account with this verified address, which is made if it is new. */
-export async function accountFor(ctx, email) {
+/** The caller must have verified `email`. */
+export async function findOrCreateUserId(ctx, email) {
   const [user] = await ctx
     .db('users')
     .insert({ email, createdAt: ctx.clock.now() }, 'id')
@@ -41,13 +43,21 @@ export async function showAccount(ctx, id) {
   return { ...account, photo: photoLinks(ctx, photoId) };
 }
 
-/** Roles are only ever added, and a role needs a complete profile. */
-export const changeAccount = (ctx, id, changes) =>
+/** A submitted provider profile has an address and a position in its city, so they must change together. */
+async function requireCityChangeAllowed(tx, userId) {
+  const provider = await lockProvider(tx, userId);
+  if (CITY_LOCKED_STATUSES.includes(provider?.approvalStatus))
+    throw invalid({ city: 'To move to another city, change your address in your provider profile.' });
+}
+
+/** `changes.roles` is merged into the existing roles. An account with a role must have a complete profile. */
+export const updateAccount = (ctx, id, changes) =>
   inTransaction(ctx, async (tx) => {
     const user = await lockUser(tx, id);
     const roles = [...new Set([...user.roles, ...(changes.roles ?? [])])];
     if (roles.length > 0) validate(profileSchema, { ...user, ...changes });
     const city = changes.city === undefined ? user.city : (await requireCityNamed(tx, changes.city)).city;
+    if (city !== user.city) await requireCityChangeAllowed(tx, id);
     await requireOwnPhotos(tx, id, { photoId: changes.photoId });
 
     await tx

@@ -9,7 +9,11 @@ const issuers = checkedBy(
     .array(
       yup.object({
         name: yup.string().required(),
-        issuer: yup.string().required(),
+        // The signing keys are fetched from this URL, so it must be authenticated.
+        issuer: yup
+          .string()
+          .required()
+          .matches(/^https:\/\//, '${path} must start with https://'),
         clientId: yup.string().required(),
       }),
     )
