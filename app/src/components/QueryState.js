@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { isAccessDenied } from '../utils/isAccessDenied';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
-
-// A 403 or 404 overrides cached data.
-const isAccessDenied = (query) => [403, 404].includes(query.error?.status);
 
 export const hasData = (query) => query.data !== undefined && !isAccessDenied(query);
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { photoStore } from '../outbox/photoStore';
@@ -18,6 +19,7 @@ export function createDeviceServices() {
     storage: AsyncStorage,
     secureStore,
     photoStore,
+    clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
     location,
     /**
      * The optional Notifier: `{ register({ userId, socket }), onMessage(listener) }`. Both return a cleanup

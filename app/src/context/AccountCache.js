@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '@maplehound/rules/time';
+import { SECOND } from '@maplehound/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
@@ -6,30 +6,9 @@ import { useState } from 'react';
 import { isPermanentError } from '../api/errors';
 import { getQueryCacheKey } from '../config/storageKeys';
 import { useRuntime } from './runtime';
+import { CACHE_MAX_AGE_MS, serializeCache, shouldDehydrateQuery } from './serializeCache';
 
-/** Allowlist of `queryKey[0]` values that are persisted. Addresses, door codes and routes are excluded. */
-const PERSISTED_QUERY_ROOTS = [
-  'me',
-  'config',
-  'cities',
-  'dogs',
-  'search',
-  'sitters',
-  'bookings',
-  'availability',
-  'walkHours',
-  'payouts',
-  'approvalStatus',
-  'conversations',
-  'notices',
-  'tickets',
-];
-const CACHE_MAX_AGE_MS = 14 * DAY;
 const MAX_QUERY_RETRIES = 2;
-
-// The default predicate drops a query whose last refetch failed, which is every query when offline.
-const shouldDehydrateQuery = ({ queryKey, state }) =>
-  PERSISTED_QUERY_ROOTS.includes(queryKey[0]) && Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
 
 function createCache({ services: { storage }, session }, userId) {
   const client = new QueryClient({
@@ -47,6 +26,7 @@ function createCache({ services: { storage }, session }, userId) {
   const persister = createAsyncStoragePersister({
     key: getQueryCacheKey(userId),
     throttleTime: 500,
+    serialize: serializeCache,
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),
@@ -62,7 +42,7 @@ function createCache({ services: { storage }, session }, userId) {
   };
 }
 
-/** Provides the query cache for `userId`, persisted for offline use. */
+/** Provides the query cache for `userId`, persisted for offline use. An unreadable cache is discarded. */
 export function AccountCache({ userId, children }) {
   const runtime = useRuntime();
   const [cache] = useState(() => createCache(runtime, userId));

@@ -12,7 +12,7 @@ export function RoleProvider({ me, children }) {
   const [storedRole, setStoredRole] = useState();
   const storageKey = getRoleKey(me.id);
   useEffect(() => {
-    storage.getItem(storageKey).then(setStoredRole);
+    storage.getItem(storageKey).then(setStoredRole, () => setStoredRole(null));
   }, [storage, storageKey]);
 
   const role = me.roles.includes(storedRole) ? storedRole : me.roles[0];

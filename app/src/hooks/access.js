@@ -2,12 +2,12 @@
 import { isWalk } from '@maplehound/rules/bookingStates';
 import { ACCESS_AFTER } from '@maplehound/rules/deadlines';
 import { DAY, MINUTE } from '@maplehound/rules/time';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchAccess, fetchBooking, saveAccess } from '../api/bookings';
+import { fetchAccess, saveAccess } from '../api/bookings';
 import { useRuntime } from '../context/runtime';
 import { useMe } from './account';
-import { getBookingKey, useBookings } from './bookings';
+import { useBookings } from './bookings';
 import { useNow } from './device';
 import { refetchQueries, useApiMutation, useApiQuery } from './server';
 import { useStore } from './useStore';
@@ -62,10 +62,9 @@ export const useSaveAccess = (bookingId) =>
     (queryClient, access) => queryClient.setQueryData(getAccessKey(bookingId), access),
   );
 
-/** Prefetches the walker's next 24 hours of walks for offline use, and evicts reassigned or expired ones. */
+/** Caches the access details of the walker's next 24 hours of walks, and evicts reassigned or expired ones. */
 export function usePrefetchWalks() {
   const runtime = useRuntime();
-  const queryClient = useQueryClient();
   const { data: jobs, dataUpdatedAt } = useBookings('provider', 'confirmed', {
     enabled: useMe().roles.includes('provider'),
   });
@@ -75,18 +74,13 @@ export function usePrefetchWalks() {
       const walkIds = jobs
         .filter((job) => isWalk(job) && startsWithinOneDay(job, runtime.clock.now()))
         .map((job) => job.id);
-      for (const id of walkIds)
-        queryClient.prefetchQuery({
-          queryKey: getBookingKey(id),
-          queryFn: () => fetchBooking(runtime.http, id),
-        });
       const cachedIds = await runtime.accessCache.listBookingIds();
       for (const id of new Set([...cachedIds, ...walkIds]))
         await syncAccess(runtime, id, { shouldCache: true });
     }
     // A network error leaves the cache unchanged. The effect runs again when `jobs` is next fetched.
     if (jobs) prefetchWalks().catch(() => {});
-  }, [jobs, dataUpdatedAt, runtime, queryClient]);
+  }, [jobs, dataUpdatedAt, runtime]);
 
   useEffect(() => {
     // A locked keychain rejects, and the next interval retries.

@@ -1,5 +1,7 @@
 import { stampAt } from '@maplehound/rules/time';
+import { useState } from 'react';
 import {
+  deleteMe,
   fetchCities,
   fetchConfig,
   fetchMe,
@@ -8,6 +10,7 @@ import {
   verifySignInCode,
 } from '../api/account';
 import { useRuntime } from '../context/runtime';
+import { createSerialQueue } from '../utils/serialQueue';
 import { useNow } from './device';
 import { useApiMutation, useApiQuery } from './server';
 
@@ -24,8 +27,24 @@ export function useCity(cityName) {
   return city && { ...city, now: stampAt(now, city.utcOffsetMinutes) };
 }
 
-export const useUpdateMe = () =>
-  useApiMutation('save your changes', updateMe, (queryClient, me) => queryClient.setQueryData(['me'], me));
+/** Overlapping updates are sent one at a time, so that the last one is what the server keeps. */
+export function useUpdateMe() {
+  const [runSerially] = useState(createSerialQueue);
+  return useApiMutation(
+    'save your changes',
+    (http, changes) => runSerially(() => updateMe(http, changes)),
+    (queryClient, me) => queryClient.setQueryData(['me'], me),
+  );
+}
+
+export function useDeleteMe() {
+  const { eraseLocalAccount } = useRuntime();
+  const { id } = useMe();
+  return useApiMutation('delete your account', async (http) => {
+    await deleteMe(http);
+    await eraseLocalAccount(id);
+  });
+}
 
 export const useRequestSignInCode = () => useApiMutation('sign in', requestSignInCode);
 

@@ -10,6 +10,6 @@ function refetchDogs(queryClient) {
   refetchBookings(queryClient);
 }
 
-export const useDogs = () => useApiQuery(DOGS_KEY, fetchDogs);
+export const useDogs = (options) => useApiQuery(DOGS_KEY, fetchDogs, options);
 export const useSaveDog = () => useApiMutation('save your dog', saveDog, refetchDogs);
 export const useDeleteDog = () => useApiMutation('delete this profile', deleteDog, refetchDogs);

@@ -2,10 +2,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { refreshTokens, revokeSession } from '../api/account';
 import { createHttp, pingServer } from '../api/http';
-import { getQueryCacheKey } from '../config/storageKeys';
+import { getQueryCacheKey, getRoleKey } from '../config/storageKeys';
 import { createBatchSender } from '../outbox/batchSender';
 import { createOutbox } from '../outbox/outbox';
 import { createTracker } from '../tracking/tracker';
+import { createStore } from '../utils/store';
 import { createAccessCache } from './accessCache';
 import { createConnection } from './connection';
 import { createServerClock } from './serverClock';
@@ -17,14 +18,22 @@ const ignoreKeychainError = () => {};
 
 /** Creates the modules that live outside React, because the location task runs with no screen mounted. */
 export function createRuntime(services) {
-  const { apiUrl, storage, secureStore, photoStore, location } = services;
+  const { apiUrl, storage, secureStore, photoStore, location, clearImageCache } = services;
+  const removeQueryCache = (userId) => storage.removeItem(getQueryCacheKey(userId));
+  const hasSessionReadFailed = createStore(false);
   const clock = createServerClock(storage);
   const accessCache = createAccessCache({ secureStore, clock });
   const connection = createConnection({ apiUrl, pingServer: () => pingServer(http) });
   const session = createSession({
     secureStore,
     fetchTokens: (refreshToken) => refreshTokens(http, refreshToken),
-    onCleared: (userId) => Promise.all([storage.removeItem(getQueryCacheKey(userId)), accessCache.clear()]),
+    onCleared: (userId) =>
+      Promise.all([
+        removeQueryCache(userId),
+        storage.removeItem(getRoleKey(userId)),
+        accessCache.clear(),
+        clearImageCache(),
+      ]),
   });
   const http = createHttp({ apiUrl, adapter: services.httpAdapter, session, connection, clock });
   const socket = createSocketClient({ apiUrl, openSocket: services.openSocket, session });
@@ -51,8 +60,12 @@ export function createRuntime(services) {
     flushOutbox();
   }
 
+  function restoreSession() {
+    session.getTokens().then(handleSessionChange, () => hasSessionReadFailed.set(true));
+  }
+
   function handleForeground() {
-    session.getTokens().then(handleSessionChange, ignoreKeychainError);
+    restoreSession();
     accessCache.removeExpired().catch(ignoreKeychainError);
   }
 
@@ -90,14 +103,18 @@ export function createRuntime(services) {
     return () => cleanups.forEach((cleanup) => cleanup());
   }
 
-  /** An explicit sign-out erases the user's data on the device. An expired session keeps its outbox. */
+  /** Erases everything of `userId` on the device. An expired session differs: it keeps its outbox and walk. */
+  async function eraseLocalAccount(userId) {
+    await tracker.discardWalk();
+    await getOutbox(userId).clear();
+    await session.clearTokens();
+  }
+
   async function signOut() {
     const { userId } = session.state.get();
     // Offline, the server cannot revoke the tokens. They are still erased from the device.
     await revokeSession(http).catch(() => {});
-    await tracker.discardWalk();
-    await getOutbox(userId).clear();
-    await session.clearTokens();
+    await eraseLocalAccount(userId);
   }
 
   return {
@@ -110,7 +127,11 @@ export function createRuntime(services) {
     getOutbox,
     tracker,
     accessCache,
+    hasSessionReadFailed,
     startListeners,
+    restoreSession,
+    removeQueryCache,
+    eraseLocalAccount,
     signOut,
   };
 }

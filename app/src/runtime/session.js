@@ -1,6 +1,15 @@
 import { SESSION_KEY } from '../config/storageKeys';
 import { createStore } from '../utils/store';
 
+/** A corrupt value counts as no session, so that it cannot block the launch. */
+function parseTokens(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Holds the tokens, `{ userId, accessToken, refreshToken }`. `fetchTokens(refreshToken)` requests new ones, and
  * `onCleared(userId)` runs after they are erased.
@@ -19,7 +28,7 @@ export function createSession({ secureStore, fetchTokens, onCleared }) {
   /** Rejects if the keychain is locked. That does not sign the user out: the next call reads it again. */
   async function getTokens() {
     if (!state.get().isLoaded) {
-      const storedTokens = JSON.parse(await secureStore.getItem(SESSION_KEY));
+      const storedTokens = parseTokens(await secureStore.getItem(SESSION_KEY));
       if (!state.get().isLoaded) setTokens(storedTokens);
     }
     return tokens;

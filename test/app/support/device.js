@@ -21,6 +21,7 @@ export function createDevice({ role = 'owner', isSignedIn = true, isMapAvailable
     storage: createMemoryStorage(),
     secureStore: createMemoryStorage(isSignedIn ? { 'session.v1': JSON.stringify(TOKENS) } : {}),
     photoStore: createMemoryPhotoStore(),
+    clearImageCache: jest.fn(),
     location,
     isMapAvailable,
     notifier: null,

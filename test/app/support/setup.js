@@ -14,6 +14,7 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 jest.mock('expo-location', () => require('../standIns/expoLocation').expoLocation);
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-task-manager', () => require('../standIns/expoLocation').expoTaskManager);
 jest.mock('react-native-maps', () => require('../standIns/reactNativeMaps'));
 

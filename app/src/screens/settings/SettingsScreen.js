@@ -1,49 +1,71 @@
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { IconText } from '../../components/IconText';
 import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useShowDialog } from '../../context/DialogHost';
 import { useRole } from '../../context/RoleProvider';
-import { useRuntime } from '../../context/runtime';
 import { useMe } from '../../hooks/account';
 import { useIsWide } from '../../hooks/device';
 import { RoleSwitch } from '../../navigation/RoleSwitch';
 import { layout } from '../../styles/layout';
+import { NoticesRow } from '../notices/NoticesRow';
+import { useConfirmSignOut } from './useConfirmSignOut';
+
+const PROFILE_LINK = { routeName: 'ProfileEditor', icon: 'account-outline', label: 'Your details' };
+const ROLE_LINKS = {
+  owner: [
+    { routeName: 'Dogs', icon: 'paw-outline', label: 'Your dogs' },
+    { routeName: 'Cards', icon: 'credit-card-outline', label: 'Payment cards' },
+  ],
+  provider: [
+    { routeName: 'Application', icon: 'card-account-details-outline', label: 'Provider profile' },
+    { routeName: 'Payouts', icon: 'bank-outline', label: 'Payouts' },
+  ],
+};
+const HELP_LINKS = [
+  { routeName: 'EmailSettings', icon: 'email-outline', label: 'Email notifications' },
+  { routeName: 'Support', icon: 'headset', label: 'Support' },
+];
 
 export function SettingsScreen({ navigation }) {
   const me = useMe();
   const { role } = useRole();
-  const { signOut } = useRuntime();
-  const showDialog = useShowDialog();
+  const confirmSignOut = useConfirmSignOut();
   const isWide = useIsWide();
-  const confirmSignOut = () =>
-    showDialog({
-      title: 'Sign out?',
-      body: 'Your saved data is removed from this device.',
-      confirmLabel: 'Sign out',
-      onConfirm: signOut,
-    });
+
+  const renderLink = ({ routeName, ...props }) => (
+    <LinkRow key={routeName} {...props} onPress={() => navigation.navigate(routeName)} />
+  );
 
   return (
     <Screen title="Settings">
       <Card>
         <View style={layout.row}>
-          <Avatar photo={me.photo} name={me.displayName} size={56} />
+          <Avatar photo={me.photo} name={me.displayName} size={64} />
           <View style={layout.fill}>
             <Text variant="heading">{me.displayName}</Text>
             <Text variant="quiet">{me.email}</Text>
+            <IconText icon="map-marker-outline">{me.city}</IconText>
           </View>
         </View>
         {!isWide && <RoleSwitch />}
       </Card>
+      <RowGroup title="Profile">{[PROFILE_LINK, ...ROLE_LINKS[role]].map(renderLink)}</RowGroup>
+      <RowGroup title="Updates and help">
+        <NoticesRow />
+        {HELP_LINKS.map(renderLink)}
+      </RowGroup>
       <RowGroup title="Account">
-        {role === 'owner' && (
-          <LinkRow icon="paw" label="Your dogs" onPress={() => navigation.navigate('Dogs')} />
-        )}
         <LinkRow icon="logout" label="Sign out" onPress={confirmSignOut} />
+        <LinkRow
+          danger
+          icon="trash-can-outline"
+          label="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowGroup>
     </Screen>
   );

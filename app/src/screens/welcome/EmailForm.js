@@ -4,12 +4,14 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/forms/FormError';
 import { TextField } from '../../components/forms/TextField';
 import { Text } from '../../components/Text';
-import { useRequestSignInCode } from '../../hooks/account';
+import { useConfig, useRequestSignInCode } from '../../hooks/account';
 import { createSubmitHandler, useSchemaForm } from '../../hooks/forms';
 import { colours } from '../../styles/theme';
+import { SocialSignInButton } from './SocialSignInButton';
 
 export function EmailForm({ initialEmail, onCodeSent }) {
   const form = useSchemaForm(codeRequestSchema, { email: initialEmail });
+  const socialIssuers = useConfig()?.socialIssuers ?? [];
   const requestCode = useRequestSignInCode();
   const handleSubmit = createSubmitHandler(form, async ({ email }) => {
     await requestCode.mutateAsync({ email });
@@ -36,6 +38,9 @@ export function EmailForm({ initialEmail, onCodeSent }) {
       />
       <FormError form={form} />
       <Button label="Email me a code" busy={form.formState.isSubmitting} onPress={handleSubmit} />
+      {socialIssuers.map((issuerConfig) => (
+        <SocialSignInButton key={issuerConfig.issuer} issuerConfig={issuerConfig} />
+      ))}
     </>
   );
 }

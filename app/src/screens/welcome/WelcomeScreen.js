@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconText } from '../../components/IconText';
 import { Wordmark } from '../../components/Wordmark';
 import { useIsWide } from '../../hooks/device';
+import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
 import { layout } from '../../styles/layout';
 import { colours, paints, radii, space } from '../../styles/theme';
 import { CodeForm } from './CodeForm';
@@ -15,6 +16,7 @@ export function WelcomeScreen() {
   const [isCodeSent, setIsCodeSent] = useState(false);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  useHideSplashScreen();
 
   function handleCodeSent(recipient) {
     setEmail(recipient);
