@@ -4,6 +4,7 @@ import {
   refreshSchema,
   socialSignInSchema,
 } from '@maplehound/rules/schemas/account';
+import { deleteAccount } from './deletion.js';
 import { endSessions, refreshSession, startSession } from './sessions.js';
 import { redeemCode, sendCode, spendCodeAllowance } from './signInCodes.js';
 import { signInWithIdToken } from './socialSignIn.js';
@@ -44,4 +45,5 @@ export const accountRoutes = {
     input: profileChangeSchema,
     run: (ctx, { user, input }) => updateAccount(ctx, user.id, input),
   },
+  'DELETE /me': { access: 'user', run: (ctx, { user }) => deleteAccount(ctx, user.id) },
 };

@@ -60,3 +60,5 @@ export const deleteDog = (ctx, ownerId, id) =>
     }
     await tx.db('dogs').where({ id }).delete();
   });
+
+export const eraseUserDogs = (tx, ownerId) => tx.db('dogs').where({ ownerId }).delete();

@@ -29,4 +29,8 @@ export async function removeCard(ctx, ownerId, cardId) {
   await askProcessor(ctx, 'removeCard', { ownerId, cardId });
 }
 
+export async function removeAllCards(ctx, ownerId) {
+  for (const card of await listCards(ctx, ownerId)) await removeCard(ctx, ownerId, card.id);
+}
+
 export const cardSetupLink = (ctx, ownerId) => askProcessor(ctx, 'cardSetupLink', { ownerId });

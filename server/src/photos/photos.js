@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_PIXELS, PHOTO_DISPLAY_PX } from '@maplehound/rules/limits';
 import sharp from 'sharp';
-import { prepared } from '../core/database.js';
+import { lockUser } from '../accounts/users.js';
+import { inTransaction, prepared } from '../core/database.js';
 import { invalid } from '../core/errors.js';
 
 const THUMB_PX = 480;
@@ -34,11 +35,15 @@ function explainUnreadable(error) {
 export async function savePhoto(ctx, uploaderId, bytes, id = randomUUID()) {
   const display = await reencode(bytes, PHOTO_DISPLAY_PX).catch(explainUnreadable);
   const thumb = await reencode(display, THUMB_PX);
-  await ctx
-    .db('photos')
-    .insert({ id, uploaderId, display, thumb, createdAt: ctx.clock.now() })
-    .onConflict('id')
-    .ignore();
+  await inTransaction(ctx, async (tx) => {
+    // Rejects if the account was deleted during the upload.
+    await lockUser(tx, uploaderId);
+    await tx
+      .db('photos')
+      .insert({ id, uploaderId, display, thumb, createdAt: tx.clock.now() })
+      .onConflict('id')
+      .ignore();
+  });
   await requireOwnPhotos(ctx, uploaderId, { id });
   return id;
 }
@@ -59,3 +64,5 @@ export async function requireOwnPhotos(ctx, uploaderId, fields) {
     if (found.length < ids.length) throw invalid({ [field]: 'We can’t find that photo. Add it again.' });
   }
 }
+
+export const eraseUserPhotos = (tx, uploaderId) => tx.db('photos').where({ uploaderId }).delete();
