@@ -12,6 +12,9 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+  digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 jest.mock('expo-location', () => require('../standIns/expoLocation').expoLocation);
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
