@@ -1,6 +1,6 @@
 import { createStartedWalk, requestWalk } from '../helpers/bookings.js';
-import { createCompletedStayFixture, createStayFixture } from '../helpers/careTool.js';
-import { addOwner, addWalker } from '../helpers/users.js';
+import { createCompletedStayFixture, createStayFixture, submitBookingForm } from '../helpers/careTool.js';
+import { addCareAgent, addOwner, addWalker } from '../helpers/users.js';
 import { fillField, pressButton } from './support/actions.js';
 import { expectAccessible, expectText } from './support/assertions.js';
 import { expect, test } from './support/fixtures.js';
@@ -36,6 +36,23 @@ test('an agent finds a person and refunds their booking by keyboard alone', asyn
 
   await expect(page.getByRole('row', { name: /Refund of \$20\.00.*Done/ })).toBeVisible();
   expect((await backend.processor.getApprovedAmounts(stay.id)).refund).toEqual([2000]);
+});
+
+test('a booking’s page updates around an open form, whose stale submission is refused', async ({
+  backend,
+  openCareTool,
+}) => {
+  const { agent, stay } = await createCompletedStayFixture(backend);
+  const page = await openCareTool(agent, `/bookings/${stay.id}`);
+  await page.locator('summary', { hasText: 'Refund the owner' }).click();
+  await fillField(page, 'Amount to refund', '20');
+  await fillField(page, 'Reason', 'Late pick-up');
+  await submitBookingForm(await addCareAgent(backend, 'Kim Roy'), stay, 'refund', { amountCents: '20' });
+  await expect(page.getByRole('row', { name: 'Refund of $20.00' })).toBeVisible();
+  await pressButton(page, 'Refund the owner');
+
+  await expectText(page, 'Kim Roy changed this booking while you had it open');
+  await expect(page.getByLabel('Reason')).toHaveValue('Late pick-up');
 });
 
 test('a ticket written in the app reaches the care tool with its booking', async ({

@@ -1,8 +1,11 @@
-// Polls the page and updates its `data-live` regions. Forms are outside those regions, so typed text is kept.
+// Polls the page and updates its `data-live` regions.
 const REFRESH_INTERVAL_MS = 4000;
 
+// A form inside a live region must be in a <details>, so that its typed text and focus are kept.
+const hasFormInUse = (region) => region.querySelector('details[open], details:focus-within') !== null;
+
 function replaceContent(region, freshRegion) {
-  if (!freshRegion || freshRegion.innerHTML === region.innerHTML) return;
+  if (!freshRegion || hasFormInUse(region) || freshRegion.innerHTML === region.innerHTML) return;
   const focusedHref = region.contains(document.activeElement) && document.activeElement.getAttribute('href');
   region.replaceChildren(...freshRegion.childNodes);
   if (focusedHref)

@@ -147,6 +147,7 @@ a {
   color: var(--onDark);
 }
 main {
+  container-type: inline-size;
   display: flex;
   flex-direction: column;
   gap: 16px;
@@ -167,7 +168,7 @@ main.alone {
     display: none;
   }
   .sidebar nav {
-    grid-template-columns: repeat(auto-fit, minmax(max(68px, 12%), 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(min(22%, 84px), 1fr));
   }
   .sidebar nav a {
     flex-direction: column;

@@ -42,7 +42,7 @@ tr:last-child td {
 }
 
 /* On a narrow page, each row of a `stacked` table wraps, and `data-label` replaces the column heading. */
-@media (max-width: 719px) {
+@container (width < 688px) {
   .stacked,
   .stacked tbody {
     display: block;
