@@ -23,7 +23,7 @@ test('a booking that was never opened shows after an offline restart', async ({ 
   const { page, stay } = await openWithCachedStay(backend, openApp);
   await restartOffline(page);
   await pressTab(page, 'Bookings');
-  await pressButton(page, /Boarding with Amélie/);
+  await pressButton(page, /^Amélie T\. Biscuit/);
 
   await expectBookingStatus(page, 'Accepted');
   await expectText(page, stay.insuranceRef);
@@ -53,7 +53,7 @@ test('search results show after an offline restart', async ({ backend, openApp }
 test('reconnecting replaces a cached booking with its current status', async ({ backend, openApp }) => {
   const { page, owner, stay } = await openWithCachedStay(backend, openApp);
   await restartOffline(page);
-  await pressButton(page, /Boarding with Amélie/);
+  await pressButton(page, /^Amélie T\. Biscuit/);
   await owner.ok.post(`/bookings/${stay.id}/cancel`);
   await setOffline(page, false);
 
