@@ -30,10 +30,9 @@ export function EmailSettingsScreen() {
   }
 
   return (
-    <Screen title="Email notifications">
+    <Screen title="Email notifications" footer={error && <Strip tone="bad">{error.message}</Strip>}>
       <Text colour={colours.quiet}>Choose what we send to {me.email}. It all still shows in the app.</Text>
       <RowGroup>{OPTIONAL_EMAIL_TOPICS.map(renderTopic)}</RowGroup>
-      {error && <Strip tone="bad">{error.message}</Strip>}
       <IconText large icon="shield-check-outline">
         Receipts and emergency confirmations are always sent.
       </IconText>

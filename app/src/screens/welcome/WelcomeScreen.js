@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   panel: { gap: space.m, padding: space.xl, backgroundColor: colours.card },
   narrowPanel: { marginTop: -radii.pill, borderTopLeftRadius: radii.pill, borderTopRightRadius: radii.pill },
   widePanel: { width: 480, justifyContent: 'center', paddingHorizontal: 56 },
-  guarantees: { marginTop: space.l },
+  guarantees: { marginTop: space.l, justifyContent: 'space-around' },
 });
