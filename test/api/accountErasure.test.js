@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { MINUTE } from '@maplehound/rules/time';
+import { DAY, MINUTE } from '@maplehound/rules/time';
 import { createApiClient } from '../../dev/apiClient.js';
 import { createStartedWalk } from '../helpers/bookings.js';
 import { findTablesContaining } from '../helpers/databaseScan.js';
@@ -44,7 +44,7 @@ async function writeSignatures(user, { owner, walker, walk }) {
     await buildSocialInput(backend.issuer, user.email, { sub: user.email }),
   );
   await user.ok.post('/tickets', { bookingId: walk.id, priority: 'emergency', body });
-  await db('tickets').insert({ userId: user.id, body, createdAt: clock.now() });
+  await user.ok.post('/tickets', { priority: 'normal', body });
   const [{ id: conversationId }] = await db('conversations').insert(
     { ownerId: owner.id, providerId: walker.id, lastSequence: 1, lastMessageAt: clock.now() },
     'id',
@@ -75,14 +75,7 @@ test('no table has a deleted owner’s name, e-mail address or phone', async () 
   await db('dogs')
     .where({ ownerId: owner.id })
     .update({ medicalNotes: formatSignature(owner) });
-  await db('reviews').insert({
-    bookingId: fixture.walk.id,
-    providerId: fixture.walker.id,
-    authorId: owner.id,
-    rating: 5,
-    text: formatSignature(owner),
-    createdAt: clock.now(),
-  });
+  await owner.ok.post('/reviews', { bookingId: fixture.walk.id, rating: 5, text: formatSignature(owner) });
   await assertDeletionErasesIdentifiers(owner);
 });
 
@@ -140,6 +133,15 @@ for (const [deletedParty, otherParty] of [
     );
   });
 
+  test(`the care tool shows "Deleted user" on the deleted ${deletedParty}’s booking and ticket`, async () => {
+    const fixture = await createCompletedWalk();
+    const user = fixture[deletedParty];
+    const ticket = await user.ok.post('/tickets', { bookingId: fixture.walk.id, priority: 'emergency' });
+    await user.ok.delete('/me');
+    for (const path of [`/bookings/${fixture.walk.id}`, `/tickets/${ticket.id}`, '/tickets'])
+      assert.match((await fixture.agent.get(path)).text, /Deleted user/, path);
+  });
+
   test(`pending e-mail reaches the ${otherParty} but not the deleted ${deletedParty}`, async () => {
     const fixture = await createCompletedWalk();
     await fixture[deletedParty].ok.delete('/me');
@@ -156,4 +158,26 @@ test('deleting an owner keeps another owner’s route with the same walker', asy
   const other = await createCompletedWalk({ walker, startDate: '2027-01-09' });
   await owner.ok.delete('/me');
   assert.equal((await other.owner.ok.get(`/walks/${other.walk.id}`)).points.length, 1);
+});
+
+test('a deleted owner’s rating still counts, without its text or author', async () => {
+  const { owner, walker, walk } = await createCompletedWalk();
+  await owner.ok.post('/reviews', { bookingId: walk.id, rating: 4, text: 'A good walk.' });
+  await owner.ok.delete('/me');
+  const reader = await addOwner(backend);
+  assert.equal((await reader.ok.get(`/providers/${walker.id}`)).rating, 4);
+  const {
+    items: [review],
+  } = await reader.ok.get(`/providers/${walker.id}/reviews`);
+  assert.deepEqual([review.author.name, review.text], ['Deleted user', '']);
+});
+
+test('a walker is paid after the owner is deleted', async () => {
+  const { owner, walker } = await createCompletedWalk();
+  await owner.ok.delete('/me');
+  await backend.sweepAt(+clock.now() + 3 * DAY);
+  const {
+    items: [payout],
+  } = await walker.ok.get('/payouts');
+  assert.deepEqual([payout.status, payout.amountCents], ['paid', 2500]);
 });
