@@ -23,7 +23,7 @@ async function renderWithUnsentMessage(path) {
 
 test('a provider’s Settings links to the provider profile and payouts, not to cards', async () => {
   await renderApp('/more', createDevice({ role: 'provider' }));
-  expect(await screen.findByRole('button', { name: 'Provider profile' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Provider profile/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Payouts' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Payment cards' })).toBeNull();
 });

@@ -21,7 +21,12 @@ const ROLE_LINKS = {
     { routeName: 'Cards', icon: 'credit-card-outline', label: 'Payment cards' },
   ],
   provider: [
-    { routeName: 'Application', icon: 'card-account-details-outline', label: 'Provider profile' },
+    {
+      routeName: 'Application',
+      icon: 'card-account-details-outline',
+      label: 'Provider profile',
+      detail: 'Your application and listing',
+    },
     { routeName: 'Payouts', icon: 'bank-outline', label: 'Payouts' },
   ],
 };
