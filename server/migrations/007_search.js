@@ -12,10 +12,10 @@ export const up = (knex) =>
     alter table provider_profiles
       add shown_point cube generated always as (to_earth_point(shown_lat, shown_lng)) stored;
 
+    -- Both indexes hold the filtered columns, so that a scan can reject a row without reading the table.
     create index search_by_distance on provider_profiles using gist (shown_point)
+      include (user_id, shown_lat, shown_lng, max_dog_weight_kg, has_yard, other_pets)
       where approval_status = 'approved';
-
-    -- The columns after user_id let the scan reject a row without reading the table.
     create index search_by_rating on provider_profiles (
       coalesce(rating, 0), review_count, user_id,
       (shown_point -> 1), (shown_point -> 3), has_yard, other_pets, max_dog_weight_kg

@@ -55,11 +55,11 @@ const BEST_RATED_FIRST = `
 
 const preparePageQuery = (pageClauses, resultOrder) =>
   prepared(`${WITH_AREA}
-    select page.*, u.display_name, u.photo_id
+    select page.*, u.display_name, u.photo_id, p.photo_ids[1] as cover_id, p.home_type, p.has_yard, p.other_pets,
+      p.max_dog_weight_kg, p.rating, p.review_count
     from area, lateral (
-      select p.user_id as id, p.photo_ids[1] as cover_id, p.home_type, p.has_yard, p.other_pets,
-        p.max_dog_weight_kg, p.rating, p.review_count, o.rate_cents, ${DISTANCE} as distance_m
-      ${FROM_MATCHES} ${pageClauses}) page
+      select p.user_id as id, o.rate_cents, ${DISTANCE} as distance_m ${FROM_MATCHES} ${pageClauses}) page
+      join provider_profiles p on p.user_id = page.id
       join users u on u.id = page.id
     order by ${resultOrder} limit ${PAGE_LIMIT}`);
 
