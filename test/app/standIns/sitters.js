@@ -40,7 +40,21 @@ const SEARCH_RESULTS = [
   },
 ];
 
+export const REVIEW = {
+  id: '00000000-0000-4000-8000-000000000021',
+  rating: 5,
+  text: 'Biscuit came home happy.',
+  serviceType: 'boarding',
+  createdAt: '2026-12-20T10:00:00-05:00',
+  author: { name: 'Isla M.', photo: null },
+};
+
 export const SITTER_ROUTES = {
+  'GET /providers/search/pins': {
+    items: SEARCH_RESULTS.map(({ id, lat, lng, rateCents }) => ({ id, lat, lng, rateCents })),
+    isTruncated: false,
+  },
+  [`GET /providers/${SITTER.id}/reviews`]: { items: [REVIEW], nextCursor: null },
   'GET /providers/search': { items: SEARCH_RESULTS, nextCursor: null },
   [`GET /providers/${SITTER.id}`]: SITTER,
   [`GET /providers/${SITTER.id}/availability`]: {

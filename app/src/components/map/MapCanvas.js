@@ -7,7 +7,7 @@ const EDGE_PADDING = { top: 40, right: 40, bottom: 40, left: 40 };
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-export default function MapCanvas({ south, north, west, east, lines, pins, onPress, onMove }) {
+export default function MapCanvas({ south, north, west, east, fitKey, lines, pins, onPress, onMove }) {
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [width, setWidth] = useState(0);
@@ -22,7 +22,7 @@ export default function MapCanvas({ south, north, west, east, lines, pins, onPre
         ].map(toCoordinate),
         { edgePadding: EDGE_PADDING },
       );
-  }, [isReady, width, south, north, west, east]);
+  }, [isReady, width, south, north, west, east, fitKey]);
 
   function handleRegionChange({ latitude, longitude, latitudeDelta, longitudeDelta }) {
     const bounds = [
@@ -31,7 +31,7 @@ export default function MapCanvas({ south, north, west, east, lines, pins, onPre
       longitude + longitudeDelta / 2,
       latitude + latitudeDelta / 2,
     ];
-    if (width) onMove?.({ zoom: Math.log2((400 * width) / 256 / longitudeDelta), bounds });
+    if (width) onMove?.({ zoom: Math.log2((360 * width) / 256 / longitudeDelta), bounds });
   }
 
   return (

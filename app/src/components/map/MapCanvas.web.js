@@ -60,7 +60,7 @@ function createMap(container, mapTiles) {
   return map;
 }
 
-export default function MapCanvas({ south, north, west, east, lines, pins, onPress, onMove }) {
+export default function MapCanvas({ south, north, west, east, fitKey, lines, pins, onPress, onMove }) {
   const { mapTiles } = useRuntime().services;
   const containerRef = useRef(null);
   const handlersRef = useRef(null);
@@ -100,7 +100,7 @@ export default function MapCanvas({ south, north, west, east, lines, pins, onPre
       ],
       { padding: [40, 40], animate: false },
     );
-  }, [map, south, north, west, east]);
+  }, [map, south, north, west, east, fitKey]);
 
   useEffect(() => {
     if (!map) return undefined;

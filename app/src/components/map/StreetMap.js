@@ -10,7 +10,7 @@ export const useIsMapAvailable = () => useRuntime().services.isMapAvailable;
 
 /**
  * Renders react-native-maps on phones and Leaflet in browsers. Positions are `{ lat, lng }`.
- * - `fitTo`: positions that define the viewport. The map moves only when their bounds change.
+ * - `fitTo`: positions that define the viewport. The map moves only when their bounds or `fitKey` change.
  * - `lines`: lists of positions.
  * - `pins`: `{ id, lat, lng, label, view, onPress?, raised? }`, where `view` is an element centred on the position.
  * - `onPress(position)` and `onMove({ zoom, bounds: [west, south, east, north] })`.

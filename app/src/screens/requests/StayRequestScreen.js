@@ -10,18 +10,19 @@ import { useSchemaForm } from '../../hooks/forms';
 import { useOpenDates, useSitter } from '../../hooks/sitters';
 import { DogsField } from './DogsField';
 import { ServiceField } from './ServiceField';
-import { StayDatesStep, getUnavailableDatesError } from './StayDatesStep';
+import { StayDatesStep } from './StayDatesStep';
+import { getUnavailableDatesError, parseOfferedSelection } from './staySelection';
 import { useCheckout } from './useCheckout';
 
 const TITLE = 'Request booking';
 
 function StayRequestWizard({ sitter, params }) {
-  const offer = sitter.offers.find(({ type }) => type === params.serviceType) ?? sitter.offers[0];
+  const { serviceType, startDate = null, endDate = null } = parseOfferedSelection(params, sitter.offers);
   const form = useSchemaForm(stayRequestSchema, {
     providerId: sitter.id,
-    serviceType: offer?.type,
-    startDate: params.startDate ?? null,
-    endDate: params.endDate ?? null,
+    serviceType,
+    startDate,
+    endDate,
     startTime: '09:00',
     endTime: '17:00',
     dogIds: [],

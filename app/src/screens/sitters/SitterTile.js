@@ -1,35 +1,33 @@
-import { formatDistance, formatRate } from '@maplehound/rules/format';
-import { withFee } from '@maplehound/rules/prices';
-import { SERVICES } from '@maplehound/rules/words';
+import { LARGE_DOG_KG } from '@maplehound/rules/schemas/search';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Photo } from '../../components/Photo';
-import { Rating } from '../../components/Rating';
 import { Text } from '../../components/Text';
 import { layout } from '../../styles/layout';
-import { colours } from '../../styles/theme';
+import { colours, radii, space, tones } from '../../styles/theme';
+import { SitterSummary } from './SitterSummary';
+
+const getTags = ({ homeType, hasYard, otherPets, maxDogWeightKg }) =>
+  [
+    homeType === 'apartment' && 'Apartment',
+    hasYard && 'Yard',
+    maxDogWeightKg >= LARGE_DOG_KG ? 'Large dogs' : `Up to ${maxDogWeightKg} kg`,
+    !otherPets && 'No other pets',
+  ].filter(Boolean);
 
 export const SitterTile = ({ sitter, serviceType, onPress }) => (
   <Card onPress={onPress} style={styles.card}>
     <Photo photo={sitter.cover} style={styles.cover} />
-    <View style={[layout.row, layout.padded]}>
-      <Avatar photo={sitter.photo} name={sitter.name} />
-      <View style={layout.fill}>
-        <Text variant="strong">{sitter.name}</Text>
-        <Rating
-          rating={sitter.rating}
-          reviewCount={sitter.reviewCount}
-          suffix={formatDistance(sitter.distanceM)}
-        />
-      </View>
-      <View style={styles.rate}>
-        <Text variant="figure" colour={colours.primary}>
-          {formatRate(sitter.rateCents)}
-        </Text>
-        <Text variant="caption">
-          a {SERVICES[serviceType].unit} · {formatRate(withFee(sitter.rateCents))} with fee
-        </Text>
+    <View style={styles.body}>
+      <SitterSummary sitter={sitter} serviceType={serviceType} rateCents={sitter.rateCents} />
+      <View style={[layout.wrap, styles.tags]}>
+        {getTags(sitter).map((tag) => (
+          <View key={tag} style={styles.tag}>
+            <Text variant="caption" colour={colours.text}>
+              {tag}
+            </Text>
+          </View>
+        ))}
       </View>
     </View>
   </Card>
@@ -37,6 +35,13 @@ export const SitterTile = ({ sitter, serviceType, onPress }) => (
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  cover: { aspectRatio: 2.6 },
-  rate: { alignItems: 'flex-end' },
+  cover: { aspectRatio: 2.4 },
+  body: { gap: space.s, padding: space.m },
+  tags: { gap: 6 },
+  tag: {
+    paddingVertical: space.xs,
+    paddingHorizontal: space.s,
+    borderRadius: radii.control,
+    backgroundColor: tones.over.ground,
+  },
 });
