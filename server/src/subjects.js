@@ -9,7 +9,10 @@ import { bookingRoutes } from './bookings/routes.js';
 import { cityRoutes } from './cities/routes.js';
 import { serviceRoutes } from './core/serviceRoutes.js';
 import { dogRoutes } from './dogs/routes.js';
+import { sweepUnreadMessages } from './messages/reminders.js';
+import { messageEvents, messageRelays, messageRoutes } from './messages/routes.js';
 import { emailDueNotices } from './notices/emails.js';
+import { noticeRoutes } from './notices/routes.js';
 import { sweepOperations } from './payments/operations.js';
 import { sweepPayouts } from './payments/payouts.js';
 import { paymentRoutes } from './payments/routes.js';
@@ -20,10 +23,10 @@ import { alertOnCall } from './tickets/emergencies.js';
 import { ticketRoutes } from './tickets/routes.js';
 import { walkEvents, walkRelays, walkRoutes } from './walks/routes.js';
 
-export const clientEvents = { ...walkEvents };
+export const clientEvents = { ...messageEvents, ...walkEvents };
 
 /** Turn a published event's ids into what clients receive. An event with no relay is sent as published. */
-export const relays = { ...walkRelays };
+export const relays = { ...messageRelays, ...walkRelays };
 
 export const routes = {
   ...serviceRoutes(clientEvents),
@@ -33,6 +36,8 @@ export const routes = {
   ...bookingRoutes,
   ...cityRoutes,
   ...dogRoutes,
+  ...messageRoutes,
+  ...noticeRoutes,
   ...paymentRoutes,
   ...photoRoutes,
   ...providerRoutes,
@@ -47,6 +52,7 @@ export const sweeps = [
   sweepPayouts,
   sweepOperations,
   alertOnCall,
+  sweepUnreadMessages,
   emailDueNotices,
   forgetExpiredCodes,
   forgetExpiredSessions,

@@ -1,6 +1,7 @@
 import { MAX_BODY_BYTES } from '@maplehound/rules/limits';
 import { Server } from 'socket.io';
 import { SESSIONS_ENDED, authenticate } from '../accounts/sessions.js';
+import { findUser } from '../accounts/users.js';
 import { Refusal, signedOut, toRefusal } from './errors.js';
 import { createListener } from './live.js';
 import { runClientEvent } from './routes.js';
@@ -8,6 +9,11 @@ import { runClientEvent } from './routes.js';
 const MAX_WAITING_EVENTS = 200;
 const tooManyWaiting = () =>
   new Refusal(429, 'rate_limited', `Up to ${MAX_WAITING_EVENTS} events can wait for an answer.`);
+
+/** `user.roles` is from the handshake. It is reloaded if it lacks `access`, which may have been added since. */
+async function refreshRoles(ctx, user, access = 'user') {
+  if (access !== 'user' && !user.roles.includes(access)) user.roles = (await findUser(ctx, user.id)).roles;
+}
 
 /** Answers a socket's events one at a time, in the order they came, with `{ data }` or `{ error }`. */
 function serveEvents(ctx, socket, clientEvents) {
@@ -20,8 +26,9 @@ function serveEvents(ctx, socket, clientEvents) {
     if (waiting >= MAX_WAITING_EVENTS) return refuse(tooManyWaiting());
     waiting += 1;
     turn = turn
-      .then(() => {
+      .then(async () => {
         if (!socket.connected) throw signedOut();
+        await refreshRoles(ctx, socket.data.user, clientEvents[name]?.access);
         return runClientEvent(ctx, clientEvents, { name, user: socket.data.user, payload: args[0] });
       })
       .then((data) => acknowledge({ data }), refuse)
