@@ -3,14 +3,17 @@ import { colours } from '../styles/theme';
 import { Text } from './Text';
 
 /** An unread badge. Renders nothing when `count` is 0. */
-export const CountBadge = ({ count, style }) =>
-  count > 0 && (
-    <View style={[styles.badge, style]}>
+export function CountBadge({ count, style }) {
+  if (!count) return null;
+  const countText = count > 99 ? '99+' : count;
+  return (
+    <View accessible role="img" aria-label={`${countText} unread`} style={[styles.badge, style]}>
       <Text variant="label" centred allowFontScaling={false} colour={colours.onDark} style={styles.count}>
-        {count > 99 ? '99+' : count}
+        {countText}
       </Text>
     </View>
   );
+}
 
 const styles = StyleSheet.create({
   badge: {

@@ -12,12 +12,14 @@ import { TopBar } from './TopBar';
  * The root layout of every screen: safe area, keyboard avoidance, and scrolling unless `scroll` is false.
  * `header` and `footer` are fixed. With `query`, `children` may be a function of `query.data`, and the
  * OfflineStrip shows that data's age. `strip` replaces the OfflineStrip. With no `children`, it shows the
- * loading or error state of `query`.
+ * loading or error state of `query`. `leading` precedes the title. `showBack={false}` hides the back button.
  */
 export function Screen({
   title,
+  leading,
   actions,
   onBack,
+  showBack = true,
   header,
   strip,
   footer,
@@ -29,16 +31,17 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const isTab = navigation?.getState().type === 'tab';
-  const goBack = onBack ?? (navigation && !isTab ? navigation.goBack : undefined);
+  const goBack = onBack ?? (navigation && !isTab && showBack ? navigation.goBack : undefined);
   const dependsOnQuery = typeof children === 'function' || children === undefined;
   const content = dependsOnQuery ? <QueryState query={query}>{children}</QueryState> : children;
   const bottomInset = isTab ? 0 : insets.bottom;
 
+  // The keyboard covers the bottom inset, so the negative offset leaves no gap above the keyboard.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
       <View style={[{ paddingTop: insets.top }, title && styles.top]}>
         <View style={!fullWidth && layout.column}>
-          {title && <TopBar title={title} onBack={goBack} actions={actions} />}
+          {title && <TopBar title={title} onBack={goBack} leading={leading} actions={actions} />}
           {header}
         </View>
       </View>

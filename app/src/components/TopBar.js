@@ -4,20 +4,24 @@ import { space } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** The title bar. `onBack` adds a back button and uses the smaller title style. */
-export const TopBar = ({ title, onBack, actions }) => (
-  <View style={[styles.bar, onBack && styles.withBack]}>
-    {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-    <Text
-      variant={onBack ? 'title' : 'display'}
-      numberOfLines={1}
-      style={[layout.fill, onBack && styles.smaller]}
-    >
-      {title}
-    </Text>
-    {actions}
-  </View>
-);
+/** The title bar. `onBack` adds a back button, and `leading` precedes the title. Either makes the title smaller. */
+export function TopBar({ title, onBack, leading, actions }) {
+  const isCompact = Boolean(onBack || leading);
+  return (
+    <View style={[styles.bar, onBack && styles.withBack]}>
+      {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <Text
+        variant={isCompact ? 'title' : 'display'}
+        numberOfLines={1}
+        style={[layout.fill, isCompact && styles.smaller]}
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   bar: {
@@ -28,5 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
   },
   withBack: { paddingLeft: space.xs },
+  leading: { marginRight: space.s },
   smaller: { fontSize: 20 },
 });

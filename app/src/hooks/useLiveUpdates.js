@@ -7,7 +7,9 @@ import { useShowToast } from '../context/ToastHost';
 import { refetchAccess, usePrefetchWalks } from './access';
 import { useConfig, useMe } from './account';
 import { refetchBookings } from './bookings';
+import { refetchNotices } from './notices';
 import { refetchQueries, useSocketEvent } from './server';
+import { useLiveMessages } from './useLiveMessages';
 import { refetchWalk, useLiveWalkUpdates, useRemoteWalkCompletion } from './walks';
 
 function useNotifier() {
@@ -41,6 +43,8 @@ export function useLiveUpdates() {
     refetchAccess(queryClient);
     refetchWalk(queryClient, bookingId);
   });
+  useSocketEvent(EVENTS.noticeNew, () => refetchNotices(queryClient));
+  useLiveMessages();
   useLiveWalkUpdates();
   useRemoteWalkCompletion();
   usePrefetchWalks();

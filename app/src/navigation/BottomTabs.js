@@ -24,11 +24,11 @@ export function BottomTabs({ activeName, onSelect }) {
           >
             <View style={[layout.centre, styles.indicator, isActive && styles.activeIndicator]}>
               <Icon name={icon} size={24} colour={isActive ? colours.primary : colours.onDark} />
-              {Badge && <Badge style={styles.badge} />}
             </View>
             <Text variant="caption" colour={colours.onDark} numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {label}
             </Text>
+            {Badge && <Badge style={styles.badge} />}
           </Tappable>
         );
       })}
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.s },
   indicator: { width: 56, height: 30, borderRadius: 15, backgroundColor: colours.primary },
   activeIndicator: { backgroundColor: colours.green },
-  badge: { position: 'absolute', top: -4, left: 32 },
+  badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
 });

@@ -5,6 +5,7 @@ import { useIsWide } from '../hooks/device';
 import { layout } from '../styles/layout';
 import { BottomTabs } from './BottomTabs';
 import { useTabs } from './tabRoutes';
+import { useLinkedTabRole } from './useLinkedTabRole';
 
 const Tabs = createBottomTabNavigator();
 
@@ -15,9 +16,11 @@ const TabScene = ({ children }) => (
   </View>
 );
 
-export function MainTabs() {
+export function MainTabs({ route }) {
   const tabs = useTabs();
   const isWide = useIsWide();
+  const isSwitchingRole = useLinkedTabRole(route);
+  if (isSwitchingRole) return null;
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

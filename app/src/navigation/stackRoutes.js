@@ -1,6 +1,8 @@
 import { APPLICATION_ROUTES } from '../screens/application/routes';
 import { BOOKING_ROUTES } from '../screens/bookings/routes';
 import { DOG_ROUTES } from '../screens/dogs/routes';
+import { MESSAGE_ROUTES } from '../screens/messages/routes';
+import { NOTICE_ROUTES } from '../screens/notices/routes';
 import { PAYOUT_ROUTES } from '../screens/payouts/routes';
 import { REQUEST_ROUTES } from '../screens/requests/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
@@ -13,6 +15,8 @@ export const STACK_ROUTES = {
   ...APPLICATION_ROUTES,
   ...BOOKING_ROUTES,
   ...DOG_ROUTES,
+  ...MESSAGE_ROUTES,
+  ...NOTICE_ROUTES,
   ...PAYOUT_ROUTES,
   ...REQUEST_ROUTES,
   ...SETTINGS_ROUTES,

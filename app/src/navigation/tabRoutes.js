@@ -2,6 +2,9 @@ import { useRole } from '../context/RoleProvider';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { BookingListScreen } from '../screens/bookings/BookingListScreen';
 import { HomeTab } from '../screens/home/HomeTab';
+import { MessagesTab } from '../screens/messages/MessagesTab';
+import { UnreadMessagesBadge } from '../screens/messages/UnreadMessagesBadge';
+import { UnreadNoticesBadge } from '../screens/notices/UnreadNoticesBadge';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SitterSearchScreen } from '../screens/sitters/SitterSearchScreen';
 
@@ -22,10 +25,18 @@ export const TAB_ROUTES = {
     labels: { owner: 'Bookings' },
   },
   Jobs: { path: 'jobs', component: BookingListScreen, icon: 'briefcase', labels: { provider: 'Jobs' } },
+  Messages: {
+    path: 'messages',
+    component: MessagesTab,
+    icon: 'message-text',
+    Badge: UnreadMessagesBadge,
+    labels: { owner: 'Messages', provider: 'Messages' },
+  },
   More: {
     path: 'more',
     component: SettingsScreen,
     icon: 'dots-horizontal',
+    Badge: UnreadNoticesBadge,
     labels: { owner: 'More', provider: 'More' },
   },
 };

@@ -1,6 +1,6 @@
 import { EVENTS } from '@maplehound/rules/events';
-import { AppState } from 'react-native';
 import { ApiError } from '../api/errors';
+import { sendClientEvent } from '../api/events';
 import { uploadPhoto } from '../api/photos';
 
 function mergePayloads(batch) {
@@ -20,11 +20,6 @@ export function createBatchSender({ userId, http, socket, photoStore }) {
   return async function sendBatch(batch) {
     const [{ id, event, hasPhoto }] = batch;
     if (hasPhoto) await uploadQueuedPhoto(id);
-    const payload = mergePayloads(batch);
-
-    // In the background Android pauses JavaScript timers, so a socket acknowledgement would never time out.
-    if (AppState.currentState === 'active' && socket.isConnectedAs(userId))
-      return socket.sendEvent(event, payload);
-    return http.post(`/events/${event}`, payload, { asUserId: userId });
+    return sendClientEvent({ userId, http, socket }, event, mergePayloads(batch));
   };
 }

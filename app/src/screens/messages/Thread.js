@@ -1,0 +1,69 @@
+import { firstName } from '@maplehound/rules/names';
+import { useNavigation } from '@react-navigation/native';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState, hasData } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useConversation, useThread } from '../../hooks/messages';
+import { BubbleList } from './BubbleList';
+import { Composer } from './Composer';
+
+const EmptyThread = ({ conversation: { other, providerId } }) => (
+  <EmptyState
+    icon="hand-wave-outline"
+    title={`Say hello to ${firstName(other.name)}`}
+    text={
+      other.id === providerId
+        ? 'Share a little about your dog and your dates, or ask a question.'
+        : 'Introduce yourself, and ask about their dog’s routine.'
+    }
+  />
+);
+
+/** One conversation. Give it a `key` that changes with `participants`. */
+export function Thread({ participants, showBack }) {
+  const navigation = useNavigation();
+  const conversationQuery = useConversation(participants);
+  const { query, messages } = useThread(participants);
+  if (!hasData(conversationQuery))
+    return <Screen title="Chat" showBack={showBack} query={conversationQuery} />;
+
+  const conversation = conversationQuery.data;
+  const { other, canSend = true, hasSitterProfile } = conversation;
+  const isEmpty = messages.length === 0;
+  return (
+    <Screen
+      title={other.name}
+      leading={<Avatar photo={other.photo} name={other.name} size={40} />}
+      actions={
+        hasSitterProfile && (
+          <Button
+            kind="plain"
+            label="Profile"
+            onPress={() => navigation.navigate('Sitter', { id: other.id }, { pop: true })}
+          />
+        )
+      }
+      showBack={showBack}
+      query={query}
+      scroll={isEmpty}
+      footer={
+        canSend ? (
+          <Composer conversation={conversation} />
+        ) : (
+          <Text variant="quiet" centred>
+            This person has deleted their account, so you can’t write to them.
+          </Text>
+        )
+      }
+    >
+      {isEmpty ? (
+        <QueryState query={query}>{() => <EmptyThread conversation={conversation} />}</QueryState>
+      ) : (
+        <BubbleList conversation={conversation} messages={messages} query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { CountBadge } from '../../components/CountBadge';
+import { useUnreadMessageCount } from '../../hooks/messages';
+
+export const UnreadMessagesBadge = ({ style }) => (
+  <CountBadge count={useUnreadMessageCount()} style={style} />
+);

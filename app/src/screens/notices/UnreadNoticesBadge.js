@@ -1,0 +1,4 @@
+import { CountBadge } from '../../components/CountBadge';
+import { useUnreadNoticeCount } from '../../hooks/notices';
+
+export const UnreadNoticesBadge = ({ style }) => <CountBadge count={useUnreadNoticeCount()} style={style} />;

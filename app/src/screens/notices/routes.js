@@ -1,0 +1,5 @@
+import { NoticesScreen } from './NoticesScreen';
+
+export const NOTICE_ROUTES = {
+  Notices: { path: 'notices', component: NoticesScreen },
+};
