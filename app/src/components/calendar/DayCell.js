@@ -52,8 +52,8 @@ export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
 const styles = StyleSheet.create({
   cell: { alignSelf: 'stretch', height: sizes.touch },
   outside: { opacity: 0.3 },
-  disc: { width: 36, maxWidth: '92%', aspectRatio: 1, borderRadius: 18 },
-  band: { position: 'absolute', top: 4, bottom: 4, left: 0, right: 0, backgroundColor: colours.stone },
+  disc: { width: 34, height: 34, borderRadius: 17 },
+  band: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 0, backgroundColor: colours.stone },
   bandStart: { left: '50%' },
   bandEnd: { right: '50%' },
   struck: { textDecorationLine: 'line-through' },
