@@ -1,4 +1,6 @@
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState, hasData } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { BookingTile } from '../bookings/BookingTile';
 
@@ -14,11 +16,15 @@ function Section({ title, bookings }) {
   );
 }
 
-/** Lists the loaded bookings of `query`, with those in progress first. */
-export const BookingSections = ({ query, upcomingTitle, onShowAll }) => (
-  <>
-    <Section title="Happening now" bookings={query.data.filter(({ status }) => status === 'in_progress')} />
-    <Section title={upcomingTitle} bookings={query.data.filter(({ status }) => status !== 'in_progress')} />
-    {query.hasNextPage && <Button kind="plain" label="See all" onPress={onShowAll} />}
-  </>
-);
+/** Lists the loaded bookings of `query`, with those in progress first. `emptyState` holds EmptyState's props. */
+export function BookingSections({ query, upcomingTitle, onShowAll, emptyState }) {
+  if (!hasData(query)) return <QueryState query={query} />;
+  if (query.data.length === 0) return <EmptyState {...emptyState} />;
+  return (
+    <>
+      <Section title="Happening now" bookings={query.data.filter(({ status }) => status === 'in_progress')} />
+      <Section title={upcomingTitle} bookings={query.data.filter(({ status }) => status !== 'in_progress')} />
+      {query.hasNextPage && <Button kind="plain" label="See all" onPress={onShowAll} />}
+    </>
+  );
+}

@@ -4,8 +4,6 @@ import { firstName } from '@maplehound/rules/names';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCity, useMe } from '../../hooks/account';
@@ -67,23 +65,16 @@ export function OwnerHome() {
         )}
       </View>
       <OwnerSetupList />
-      <QueryState query={bookingsQuery}>
-        {(bookings) =>
-          bookings.length > 0 ? (
-            <BookingSections
-              query={bookingsQuery}
-              upcomingTitle="Upcoming"
-              onShowAll={() => openTab('Bookings')}
-            />
-          ) : (
-            <EmptyState
-              icon="calendar-heart"
-              title="Nothing booked yet"
-              text="Find a sitter, and your upcoming bookings will show here."
-            />
-          )
-        }
-      </QueryState>
+      <BookingSections
+        query={bookingsQuery}
+        upcomingTitle="Upcoming"
+        onShowAll={() => openTab('Bookings')}
+        emptyState={{
+          icon: 'calendar-heart',
+          title: 'Nothing booked yet',
+          text: 'Find a sitter, and your upcoming bookings will show here.',
+        }}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,3 @@
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useBookings } from '../../hooks/bookings';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -21,23 +19,16 @@ export function ProviderHome({ notice }) {
       <TrackedWalkNotice />
       <RequestSection />
       <ProviderSetupList />
-      <QueryState query={jobsQuery}>
-        {(jobs) =>
-          jobs.length > 0 ? (
-            <BookingSections
-              query={jobsQuery}
-              upcomingTitle="Upcoming jobs"
-              onShowAll={() => openTab('Jobs')}
-            />
-          ) : (
-            <EmptyState
-              icon="briefcase-outline"
-              title="No upcoming jobs"
-              text="Keep your availability up to date so that owners can book you."
-            />
-          )
-        }
-      </QueryState>
+      <BookingSections
+        query={jobsQuery}
+        upcomingTitle="Upcoming jobs"
+        onShowAll={() => openTab('Jobs')}
+        emptyState={{
+          icon: 'briefcase-outline',
+          title: 'No upcoming jobs',
+          text: 'Keep your availability up to date so that owners can book you.',
+        }}
+      />
     </Screen>
   );
 }
