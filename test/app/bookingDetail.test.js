@@ -73,6 +73,14 @@ test('a walk’s summary leads to the review form', async () => {
   expect(await screen.findByText('How did Amélie do?')).toBeOnTheScreen();
 });
 
+test('"Contact support" sends a ticket about this booking', async () => {
+  const { api } = await renderStay();
+  await pressControl('Contact support');
+  await fillField('Your message', 'Can I bring a crate?');
+  await pressControl('Send');
+  expect(api.getRequests('POST /tickets')[0].body.bookingId).toBe(STAY.id);
+});
+
 test('an expired request whose dates have passed offers a search without them', async () => {
   await renderStay(buildClosedStay({ status: 'expired', by: 'system', start: '2027-01-07T17:00:00-05:00' }));
   expect(await screen.findByRole('button', { name: 'Find another sitter' })).toBeOnTheScreen();
