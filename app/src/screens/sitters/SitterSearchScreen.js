@@ -91,6 +91,6 @@ export function SitterSearchScreen({ navigation }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   listBesideMap: { width: '55%', maxWidth: 410 },
-  badge: { position: 'absolute', right: -2, pointerEvents: 'none' },
+  badge: { position: 'absolute', right: -2, backgroundColor: colours.primary, pointerEvents: 'none' },
   map: { backgroundColor: colours.stone },
 });

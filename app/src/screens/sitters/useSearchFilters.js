@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useRuntime } from '../../context/runtime';
 import { useCity, useMe } from '../../hooks/account';
-import { getSnapshotFilters } from '../../hooks/sitters';
+import { getLatestSearchFilters } from '../../hooks/sitters';
 import { toDeviceStamp } from '../../utils/localTime';
 import { parseStaySelection } from '../requests/staySelection';
 import { NO_DATES, createFilters } from './searchFilters';
@@ -24,7 +24,7 @@ export function useSearchFilters() {
   const today = datePart(useCity(city)?.now ?? toDeviceStamp(clock.now()));
 
   const [filters, setFilters] = useState(
-    () => parseFilters(params) ?? getSnapshotFilters(queryClient)[0] ?? createFilters({}),
+    () => parseFilters(params) ?? getLatestSearchFilters(queryClient) ?? createFilters({}),
   );
   const [appliedParams, setAppliedParams] = useState(params);
   if (params !== appliedParams) {
