@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -8,6 +9,7 @@ import { useIsOnline } from '../../hooks/device';
 import { useCreateEmergencyTicket, useTicketBookings } from '../../hooks/tickets';
 import { BookingPicker } from './BookingPicker';
 import { CallSupportButton } from './CallSupportButton';
+import { SupportIntro } from './SupportIntro';
 
 const STATES = {
   ready: {
@@ -81,9 +83,14 @@ export function EmergencyScreen({ route }) {
       <Strip tone="warning">If a life is at risk, call 911 or the nearest vet first.</Strip>
       {bookingId ? (
         <>
-          {isSuccess && <EmptyState {...STATES.sent} />}
+          {isSuccess ? (
+            <EmptyState {...STATES.sent} />
+          ) : (
+            <Card>
+              <SupportIntro {...STATES.ready} />
+            </Card>
+          )}
           <BookingPicker bookings={bookings} selectedId={bookingId} onSelect={selectBooking} />
-          {!isSuccess && <EmptyState {...STATES.ready} />}
         </>
       ) : (
         <MissingBookingState bookingsQuery={bookingsQuery} />

@@ -1,15 +1,13 @@
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconBadge } from '../../components/IconBadge';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTickets } from '../../hooks/tickets';
-import { layout } from '../../styles/layout';
 import { CallSupportButton } from './CallSupportButton';
 import { EmergencyButton } from './EmergencyButton';
+import { SupportIntro } from './SupportIntro';
 import { TicketCard } from './TicketCard';
 
 export function SupportScreen({ navigation }) {
@@ -17,13 +15,11 @@ export function SupportScreen({ navigation }) {
   const header = (
     <>
       <Card>
-        <View style={layout.row}>
-          <IconBadge icon="headset" size={52} />
-          <View style={layout.fill}>
-            <Text variant="heading">How can we help?</Text>
-            <Text variant="quiet">Our care team is here all day, every day.</Text>
-          </View>
-        </View>
+        <SupportIntro
+          icon="headset"
+          title="How can we help?"
+          text="Our care team is here all day, every day."
+        />
         <Button icon="pencil-outline" label="Write to us" onPress={() => navigation.navigate('NewTicket')} />
         <CallSupportButton />
       </Card>

@@ -21,7 +21,7 @@ export function TicketCard({ ticket }) {
       <View style={layout.spread}>
         <View>
           <Text variant="strong" colour={isEmergency && colours.error}>
-            {isEmergency ? 'You raised an emergency' : 'You wrote'}
+            {isEmergency ? 'Emergency alert' : 'You wrote'}
           </Text>
           <Text variant="quiet">{formatInstant(ticket.createdAt)}</Text>
         </View>
