@@ -14,8 +14,8 @@ import { cancelAsAgent, completeAsAgent, refundAsAgent } from '../../bookings/ag
 import { lockCurrentBooking } from '../../bookings/moves.js';
 import { conflict, notFound } from '../../core/errors.js';
 import { payReleasedRun, retryOperation } from '../../payments/agentActions.js';
+import { syncBankAccount } from '../../payments/bankAccounts.js';
 import { operationsOf } from '../../payments/operations.js';
-import { askProcessor } from '../../payments/processor.js';
 import { actionsOn, requireNoNewerAction } from '../actions.js';
 import { listHistory, listStartedRuns, loadBookingSummary } from '../bookingDetails.js';
 import { formatBookingTitle } from '../labels.js';
@@ -69,7 +69,7 @@ const createBookingForm = ({ run, ...form }) => ({
 async function loadPayee(ctx, { params }) {
   const run = await ctx.db('walkRuns').where({ id: params.runId, bookingId: params.id }).first();
   if (!run) throw notFound('walk');
-  const bank = await askProcessor(ctx, 'findBankAccount', { providerId: run.walkerId });
+  const bank = await syncBankAccount(ctx, run.walkerId);
   if (!bank)
     throw conflict('no_bank', 'This walker has no bank account yet. Ask them to add one under Payouts.');
   return { run, bankId: bank.id };
