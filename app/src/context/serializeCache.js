@@ -7,7 +7,15 @@ export const CACHE_MAX_BYTES = 1_000_000;
 const MAX_PERSISTED_PAGES = 3;
 
 /** The `queryKey[0]` values that are kept first when the cache is full, in order of priority. */
-const PRIORITY_QUERY_ROOTS = ['me', 'config', 'cities', 'approvalStatus', 'dogs', 'bookings'];
+const PRIORITY_QUERY_ROOTS = [
+  'me',
+  'config',
+  'cities',
+  'approvalStatus',
+  'dogs',
+  'bookings',
+  'conversations',
+];
 /** Allowlist of `queryKey[0]` values that are persisted. Addresses, door codes and routes are excluded. */
 const PERSISTED_QUERY_ROOTS = [
   ...PRIORITY_QUERY_ROOTS,
@@ -16,7 +24,6 @@ const PERSISTED_QUERY_ROOTS = [
   'availability',
   'walkHours',
   'payouts',
-  'conversations',
   'notices',
   'tickets',
 ];
