@@ -126,3 +126,14 @@ test('muting the messages topic stops the e-mail and keeps the notice', async ()
   assert.deepEqual(getEmails(sitter), []);
   assert.equal((await getNotices(sitter)).length, 1);
 });
+
+test('only an e-mail that can be switched off links to the e-mail settings', async () => {
+  const { owner, sitter } = await createChat(backend);
+  await createAcceptedStay(owner, sitter);
+  await backend.sweep();
+  const getText = (subjectPattern) =>
+    getEmails(owner).find(({ subject }) => subjectPattern.test(subject)).text;
+
+  assert.match(getText(/accepted your request/), /\/settings\/email/);
+  assert.doesNotMatch(getText(/receipt/), /\/settings\/email/);
+});

@@ -12,14 +12,17 @@ const mark = {
   content: readFileSync(new URL('mark.png', import.meta.url)),
 };
 
-const renderText = ({ title, body, code, rows, action, footer }) =>
+const renderTextLink = (link) => link && `${link.label}: ${link.url}`;
+
+const renderText = ({ title, body, code, rows, action, support, footerLink }) =>
   [
     title,
     body,
     code,
     rows.map(([label, value]) => `${label}: ${value}`).join('\n'),
-    action && `${action.label}: ${action.url}`,
-    footer,
+    renderTextLink(action),
+    `${support.label}: ${support.phone}`,
+    renderTextLink(footerLink),
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -31,12 +34,19 @@ export function createMailer(settings) {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  const footer = `Maplehound support is open all day, every day: ${formatPhone(settings.supportPhone)}`;
+  const support = {
+    label: 'Maplehound support is open all day, every day',
+    phone: formatPhone(settings.supportPhone),
+    url: `tel:${settings.supportPhone}`,
+  };
 
   return {
-    /** Every part is plain text. `rows` are `[label, value]` pairs, and `action` is `{ label, url }`. */
-    send({ to, title, body, code = null, rows = [], action = null }) {
-      const content = { title, body, code, rows, action, footer };
+    /**
+     * Every value is plain text. Each of `rows` is `[label, value]` or `[label, value, { isTotal: true }]`.
+     * `action` and `footerLink` are `{ label, url }`.
+     */
+    send({ to, title, body, code = null, rows = [], action = null, footerLink = null }) {
+      const content = { title, body, code, rows, action, support, footerLink };
       return transport.sendMail({
         from: { name: 'Maplehound', address: settings.mailFrom },
         to: { address: to },

@@ -2,7 +2,7 @@ import { prepared } from '../core/database.js';
 import { PAGE_LIMIT_SQL, buildUnreadCountSql } from '../core/listSql.js';
 import { toPage } from '../core/paging.js';
 import { getNoticeRole } from './kinds.js';
-import { wordNotice } from './notices.js';
+import { renderNotice } from './notices.js';
 
 const selectNoticePage = prepared(`
   select n.*, (select display_name from users where id = n.person_id) as person_name
@@ -15,7 +15,7 @@ const selectUnreadCount = prepared(`select ${buildUnreadCountSql('notices', 'use
 
 function presentNotice(notice, booking) {
   const { id, kind, createdAt, readAt, personName } = notice;
-  const { icon, tone, title, body, link } = wordNotice(notice, { booking, personName });
+  const { icon, tone, title, body, link } = renderNotice(notice, { booking, personName });
   return { id, kind, icon, tone, title, body, link, role: getNoticeRole(notice, booking), createdAt, readAt };
 }
 

@@ -12,5 +12,5 @@ export async function addNotice(tx, userId, kind, { bookingId, personId, details
   await publish(tx, EVENTS.noticeNew, [userId], { id, kind });
 }
 
-export const wordNotice = ({ userId, kind, details }, { booking, personName }) =>
+export const renderNotice = ({ userId, kind, details }, { booking, personName }) =>
   NOTICE_KINDS[kind]({ userId, details, booking, person: publicName(personName) });
