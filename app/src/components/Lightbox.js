@@ -1,25 +1,37 @@
-import { Modal, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StatusBar } from 'expo-status-bar';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Photo } from './Photo';
 
 /** A photo at full screen. */
-export const Lightbox = ({ photo, label, onClose }) => (
-  <Modal animationType="fade" aria-label={label} onRequestClose={onClose}>
-    <SafeAreaView style={styles.backdrop}>
-      <IconButton
-        icon="close"
-        label="Close the photo"
-        colour={colours.onDark}
-        onPress={onClose}
-        style={styles.close}
-      />
-      <Photo photo={photo} full fit="contain" label={label} style={layout.fill} />
-    </SafeAreaView>
-  </Modal>
-);
+export function Lightbox({ photo, label, onClose }) {
+  // A Modal is outside the provider's native view, so a SafeAreaView in it can measure no insets.
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <IconButton
+          icon="close"
+          label="Close the photo"
+          colour={colours.onDark}
+          onPress={onClose}
+          style={styles.close}
+        />
+        <Photo photo={photo} full fit="contain" label={label} style={layout.fill} />
+      </View>
+    </Modal>
+  );
+}
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colours.text },

@@ -36,6 +36,8 @@ export function refetchUnreadCounts(queryClient) {
 export const useUnreadMessageCount = () =>
   useApiQuery(UNREAD_COUNT_KEY, fetchUnreadMessageCount).data?.count ?? 0;
 
+export const useConversationListQuery = () => usePagedQuery(CONVERSATION_LIST_KEY, fetchConversations);
+
 /** Returns the outbox's chat items as messages, newest first. Each has its `outboxItem`, and no `sequence`. */
 function useQueuedMessages() {
   const { id: senderId } = useMe();
@@ -48,7 +50,7 @@ function useQueuedMessages() {
 /** Returns the list's `query`, and its rows as `conversations`, in which a queued message is the `lastMessage`. */
 export function useConversations() {
   const queryClient = useQueryClient();
-  const query = usePagedQuery(CONVERSATION_LIST_KEY, fetchConversations);
+  const query = useConversationListQuery();
   const rowsByPairId = new Map(query.data?.map((row) => [getPairId(row), row]));
   for (const lastMessage of useQueuedMessages().reverse()) {
     // The server lists a conversation only after its first message is delivered.
@@ -97,7 +99,9 @@ export function useThread({ ownerId, providerId }) {
     if (query.data) saveSnapshot(queryClient, { ownerId, providerId });
   }, [queryClient, ownerId, providerId, query.data, query.dataUpdatedAt]);
 
-  const storedMessages = query.data ?? [];
+  // Offline, a thread with no snapshot still has its latest message in the cached list.
+  const listRow = query.isPaused && findListRow(queryClient, participants);
+  const storedMessages = query.data ?? (listRow ? [listRow.lastMessage] : []);
   // `message.new` can arrive before the acknowledgement that removes the outbox item.
   const queuedMessages = useQueuedMessages().filter(
     (message) =>

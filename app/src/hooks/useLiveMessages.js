@@ -10,7 +10,7 @@ import {
   cacheReceipt,
   findListRow,
 } from './messageCache';
-import { refetchUnreadCounts } from './messages';
+import { refetchUnreadCounts, useConversationListQuery } from './messages';
 import { refetchNotices } from './notices';
 import { refetchQueries, useSocketEvent } from './server';
 
@@ -25,6 +25,8 @@ export function useLiveMessages() {
   const queryClient = useQueryClient();
   const { getOutbox } = useRuntime();
   const { id: userId } = useMe();
+  // Prefetched, so that the list shows offline even if the Messages tab was never opened.
+  useConversationListQuery();
 
   useEffect(
     () =>

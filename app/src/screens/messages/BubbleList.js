@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../components/CountBadge';
 import { IconButton } from '../../components/IconButton';
 import { Lightbox } from '../../components/Lightbox';
-import { Spinner } from '../../components/Spinner';
-import { Strip } from '../../components/Strip';
+import { NextPageStatus } from '../../components/PagedList';
+import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/device';
 import { useReadReceipt } from '../../hooks/messages';
@@ -19,20 +19,14 @@ const LATEST_OFFSET_THRESHOLD = 48;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: LATEST_OFFSET_THRESHOLD };
 
 function OlderPagesStatus({ query }) {
-  const hasOlderPages = query.hasNextPage || !query.data;
-  if (!hasOlderPages) return null;
+  if (query.data) return <NextPageStatus query={query} />;
   if (query.isPaused)
     return (
       <Text variant="quiet" centred>
         Earlier messages will load when you’re connected.
       </Text>
     );
-  if (query.isFetching || !query.isError) return <Spinner size="small" />;
-  return (
-    <Strip tone="warning" actions={[{ label: 'Try again', onPress: query.fetchNextPage }]}>
-      Earlier messages didn’t load.
-    </Strip>
-  );
+  return <QueryState query={query} />;
 }
 
 /** An inverted list of `messages`, newest first. It sends read receipts while the latest message is on screen. */
@@ -55,7 +49,7 @@ export function BubbleList({ conversation, messages, query }) {
 
   // A refetch in progress is awaited, because cancelling it would drop the newest messages.
   async function fetchOlderPage() {
-    if (!query.hasNextPage) return;
+    if (!query.hasNextPage || query.isFetchNextPageError) return;
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     query.fetchNextPage({ cancelRefetch: false });
   }
