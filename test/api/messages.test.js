@@ -2,9 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE } from '@maplehound/rules/time';
-import { inTransaction } from '@maplehound/server/core/database';
 import { RATE_LIMITS } from '@maplehound/server/core/rateLimits';
-import { eraseUserMessages } from '@maplehound/server/messages/erasure';
 import { MESSAGE_PAGE_SQL } from '@maplehound/server/messages/views';
 import { createAcceptedStay, requestStay } from '../helpers/bookings.js';
 import { buildChat, createChat, getUnreadCount, insertMessageHistory } from '../helpers/messages.js';
@@ -234,22 +232,22 @@ test('hasConfirmedBooking is false for a request, and true once one is accepted'
   assert.equal((await owner.ok.get(apiPath)).hasConfirmedBooking, true);
 });
 
-test('erasure leaves the other participant’s messages, with a correct preview and unread count', async () => {
+test('account deletion leaves the other participant’s messages, with a correct preview and unread count', async () => {
   const { owner, sitter, sendMessage, getBodies } = await createChat(backend);
   await sendMessage(owner, 'question');
   await sendMessage(sitter, 'answer');
-  await sendMessage(owner, 'thanks');
-  await inTransaction(backend.ctx, (tx) => eraseUserMessages(tx, owner.id));
+  await sendMessage(owner, 'thanks', { photoId: await addPhoto(backend, owner.id) });
+  await owner.ok.delete('/me');
 
   const [{ lastMessage, unreadCount }] = await getConversations(sitter);
   assert.deepEqual(await getBodies(sitter), ['answer']);
   assert.deepEqual([lastMessage.body, unreadCount], ['answer', 0]);
 });
 
-test('erasure deletes a conversation that it leaves empty', async () => {
+test('account deletion removes a conversation that it leaves empty', async () => {
   const { owner, participants, sendMessage } = await createChat(backend);
   await sendMessage(owner, 'question');
-  await inTransaction(backend.ctx, (tx) => eraseUserMessages(tx, owner.id));
+  await owner.ok.delete('/me');
 
   assert.deepEqual(await backend.db('conversations').where(participants), []);
 });

@@ -126,6 +126,6 @@ test('a message over the length limit cannot be sent', async () => {
 
 test('a conversation with a deleted user has no composer', async () => {
   await renderChat({ [CONVERSATION_ROUTE]: { ...CONVERSATION, canSend: false } });
-  expect(screen.getByText(/deleted their account/)).toBeOnTheScreen();
+  expect(screen.getByText(/no longer available/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Your message')).toBeNull();
 });

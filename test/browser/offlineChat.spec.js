@@ -96,6 +96,26 @@ test('offline, a conversation that was never opened shows its latest message', a
   await expectThread(page, ['Use the side gate']);
 });
 
+test('a first message to a sitter who was suspended can be discarded after a restart', async ({
+  backend,
+  openApp,
+}) => {
+  const { owner, sitter, appPath } = await createChat(backend);
+  const page = await openApp(owner, appPath);
+  await expectText(page, 'Say hello');
+  setOffline(page, true);
+  await sendText(page, 'hello');
+  await backend.db('providerProfiles').where({ userId: sitter.id }).update({ approvalStatus: 'suspended' });
+  setOffline(page, false);
+  await page.goto(`${backend.settings.appUrl}/messages`);
+  await pressButton(page, /Not sent: hello/);
+  await pressButton(page, 'Discard');
+  await pressDialogButton(page, 'Discard it');
+  await pressButton(page, 'Back');
+
+  await expectText(page, 'No messages yet');
+});
+
 test('a draft survives a restart', async ({ backend, openApp }) => {
   const { owner, appPath } = await createChat(backend);
   const page = await openApp(owner, appPath);

@@ -38,25 +38,24 @@ export const useUnreadMessageCount = () =>
 
 export const useConversationListQuery = () => usePagedQuery(CONVERSATION_LIST_KEY, fetchConversations);
 
-/** Returns the outbox's chat items as messages, newest first. Each has its `outboxItem`, and no `sequence`. */
+/** Returns the outbox's chat items as messages, newest first. Each has `outboxItem` and `other`, and no `sequence`. */
 function useQueuedMessages() {
   const { id: senderId } = useMe();
   return useOutbox()
     .items.filter((item) => item.event === EVENTS.messageSend)
-    .map((outboxItem) => ({ ...outboxItem.payload, senderId, outboxItem }))
+    .map((outboxItem) => ({ ...outboxItem.payload, ...outboxItem.metadata, senderId, outboxItem }))
     .reverse();
 }
 
 /** Returns the list's `query`, and its rows as `conversations`, in which a queued message is the `lastMessage`. */
 export function useConversations() {
-  const queryClient = useQueryClient();
   const query = useConversationListQuery();
   const rowsByPairId = new Map(query.data?.map((row) => [getPairId(row), row]));
   for (const lastMessage of useQueuedMessages().reverse()) {
     // The server lists a conversation only after its first message is delivered.
-    const row =
-      rowsByPairId.get(getPairId(lastMessage)) ?? queryClient.getQueryData(getDetailKey(lastMessage));
-    if (row) rowsByPairId.set(getPairId(row), { ...row, lastMessage });
+    const { ownerId, providerId, other } = lastMessage;
+    const row = rowsByPairId.get(getPairId(lastMessage)) ?? { ownerId, providerId, other };
+    rowsByPairId.set(getPairId(row), { ...row, lastMessage });
   }
   const conversations = [...rowsByPairId.values()].sort(
     (a, b) => Date.parse(b.lastMessage.sentAt) - Date.parse(a.lastMessage.sentAt),
@@ -111,15 +110,21 @@ export function useThread({ ownerId, providerId }) {
 }
 
 /** Returns `queueMessage({ body?, photoUri? })`, which resolves once the message is saved in the outbox. */
-export function useQueueMessage({ ownerId, providerId }) {
+export function useQueueMessage({ ownerId, providerId, other }) {
   const { clock } = useRuntime();
   const { outbox } = useOutbox();
   return function queueMessage({ body = '', photoUri }) {
     const id = randomUUID();
-    // `sentAt` is displayed until the acknowledgement. The server ignores it.
-    const sentAt = new Date(clock.now()).toISOString();
-    const payload = { id, ownerId, providerId, body, photoId: photoUri ? id : null, sentAt };
-    return outbox.addItem({ id, lane: getPairId(payload), event: EVENTS.messageSend, payload, photoUri });
+    const metadata = { other, sentAt: new Date(clock.now()).toISOString() };
+    const payload = { id, ownerId, providerId, body, photoId: photoUri ? id : null };
+    return outbox.addItem({
+      id,
+      lane: getPairId(payload),
+      event: EVENTS.messageSend,
+      payload,
+      metadata,
+      photoUri,
+    });
   };
 }
 

@@ -117,12 +117,15 @@ export function createOutbox({ userId, storage, photoStore, sendBatch }) {
     await (lane ? activeDrains.get(lane) : Promise.all(activeDrains.values()));
   }
 
-  /** The photo at `photoUri` is uploaded with `id` as its id. `dependsOnId` is an item that must be sent first. */
-  const addItem = ({ id = randomUUID(), lane, event, payload, photoUri, dependsOnId }) =>
+  /**
+   * The photo at `photoUri` is uploaded with `id` as its id. `dependsOnId` is an item that must be sent first.
+   * `metadata` is stored with the item, and is not sent.
+   */
+  const addItem = ({ id = randomUUID(), lane, event, payload, photoUri, dependsOnId, metadata }) =>
     runSerially(async () => {
       if (photoUri) await photoStore.savePhoto(id, photoUri);
       const sequence = (items.get().at(-1)?.sequence ?? 0) + 1;
-      const item = { id, sequence, lane, event, payload, dependsOnId, hasPhoto: Boolean(photoUri) };
+      const item = { id, sequence, lane, event, payload, dependsOnId, metadata, hasPhoto: Boolean(photoUri) };
       await writeItem(item);
       items.set([...items.get(), item]);
       startDrains();

@@ -92,7 +92,7 @@ export async function listConversations(ctx, userId, { cursor }) {
 export async function showConversation(ctx, userId, { ownerId, providerId }) {
   const otherId = requireOtherId(userId, { ownerId, providerId });
   const [row] = await selectConversation(ctx, { userId, otherId, ownerId, providerId });
-  if (!row) throw notFound('conversation');
+  if (!row) throw notFound('person');
   const { displayName, photoId, ...flags } = row;
   return { ownerId, providerId, other: presentPerson(ctx, otherId, displayName, photoId), ...flags };
 }

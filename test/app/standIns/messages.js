@@ -49,6 +49,7 @@ export const MESSAGE_ROUTES = {
   'POST /events/message.send': ({ body }) => ({
     ...body,
     sequence: 2,
+    sentAt: '2027-01-08T17:00:00.000Z',
     senderId: USER.id,
     photo: null,
     readAt: null,

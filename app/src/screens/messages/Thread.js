@@ -7,6 +7,7 @@ import { QueryState, hasData } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useConversation, useThread } from '../../hooks/messages';
+import { isAccessDenied } from '../../utils/isAccessDenied';
 import { BubbleList } from './BubbleList';
 import { Composer } from './Composer';
 
@@ -27,10 +28,15 @@ export function Thread({ participants, showBack }) {
   const navigation = useNavigation();
   const conversationQuery = useConversation(participants);
   const { query, messages } = useThread(participants);
-  if (!hasData(conversationQuery))
-    return <Screen title="Chat" showBack={showBack} query={conversationQuery} />;
+  // A first message that the server refused must stay reachable, so that it can be copied or discarded.
+  const fallback = messages[0]?.outboxItem && {
+    ...participants,
+    other: messages[0].other,
+    canSend: !isAccessDenied(conversationQuery),
+  };
+  const conversation = hasData(conversationQuery) ? conversationQuery.data : fallback;
+  if (!conversation) return <Screen title="Chat" showBack={showBack} query={conversationQuery} />;
 
-  const conversation = conversationQuery.data;
   const { other, canSend = true, hasSitterProfile } = conversation;
   const isEmpty = messages.length === 0;
   return (
@@ -54,7 +60,7 @@ export function Thread({ participants, showBack }) {
           <Composer conversation={conversation} />
         ) : (
           <Text variant="quiet" centred>
-            This person has deleted their account, so you can’t write to them.
+            This person is no longer available, so you can’t write to them.
           </Text>
         )
       }
