@@ -100,12 +100,12 @@ test('a refresh token survives a lost reply, and retires once its replacement is
 test('signing out ends that session’s tokens and sockets, and no other session', async () => {
   const email = createUniqueEmail();
   const [phone, laptop] = [await signIn(email), await signIn(email)];
-  const dropped = (await connectSocket(backend, { tokens: () => phone })).waitForEvent('disconnect');
+  const dropped = (await connectSocket(backend, { getTokens: () => phone })).waitForEvent('disconnect');
   await holding(phone).ok.post('/auth/logout');
   await dropped;
   assert.equal((await holding(phone).get('/me')).status, 401);
   assert.equal((await visitor.post('/auth/refresh', phone)).status, 401);
-  await assert.rejects(connectSocket(backend, { tokens: () => phone }), /Sign in/);
+  await assert.rejects(connectSocket(backend, { getTokens: () => phone }), /Sign in/);
   assert.equal((await holding(laptop).get('/me')).status, 200);
 });
 
