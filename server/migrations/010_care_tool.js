@@ -17,6 +17,7 @@ export const up = (knex) =>
         (status = 'pending' and ticket_raised_at is not null)
         or (status = 'declined' and kind in ('release', 'refund', 'payout') and retried_at is null)) stored;
     create index stuck_operations on payment_operations (position) where is_stuck;
+    create index run_payouts on payment_operations (run_id) where run_id is not null;
 
     drop index charged_and_paid_once;
     create unique index charged_and_paid_once on payment_operations (booking_id, kind)

@@ -90,6 +90,18 @@ test('the owner can be refunded in full while the walker is paid in full', async
   assert.deepEqual(await sweepAndGetPayouts(bankId), [2500]);
 });
 
+test('a payment for a kept record is in the walker’s payout list and totals', async () => {
+  const { walker, agent, walk } = await createDisputedWalk();
+  await processor.addBank(walker.id);
+  await payWalker(agent, walk, '10');
+  const { items, totals } = await walker.ok.get('/payouts');
+  assert.deepEqual(
+    items.map(({ amountCents }) => amountCents),
+    [1000, 1250],
+  );
+  assert.equal(totals.paidCents, 1000);
+});
+
 test('a kept record is not paid twice', async () => {
   const { walker, agent, walk } = await createDisputedWalk();
   await processor.addBank(walker.id);

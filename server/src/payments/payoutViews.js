@@ -4,12 +4,20 @@ import { prepared } from '../core/database.js';
 import { PAGE_LIMIT, readTimeCursor, timeCursor, toPage } from '../core/paging.js';
 import { localStamp } from '../core/zones.js';
 
+// The bookings' own payouts, and those that an agent sent for a released walk run.
+const PROVIDER_PAYOUTS = `(
+  select id, booking_id, amount_cents, status, failure_reason, earned_at, due_at, next_check_at, paid_at, provider_id
+  from payouts
+  union all
+  select o.id, o.booking_id, o.amount_cents, 'paid', null, o.created_at, o.created_at, null, o.answered_at, r.walker_id
+  from walk_runs r join payment_operations o on o.run_id = r.id and o.status = 'approved')`;
+
 const selectTotals = prepared(`
   select coalesce(sum(amount_cents), 0) as earned_cents,
     coalesce(sum(amount_cents) filter (where status = 'pending'), 0) as pending_cents,
     coalesce(sum(amount_cents) filter (where status = 'paid'), 0) as paid_cents,
     coalesce(sum(amount_cents) filter (where status = 'failed'), 0) as failed_cents
-  from payouts where provider_id = :providerId`);
+  from ${PROVIDER_PAYOUTS} p where provider_id = :providerId`);
 
 const selectPayouts = prepared(`
   select p.id, p.booking_id, p.amount_cents, p.status, p.failure_reason, p.earned_at, p.due_at, p.paid_at,
@@ -23,7 +31,7 @@ const selectPayouts = prepared(`
       when (select count(*) from tickets where booking_id = p.booking_id and status = 'open') > 0 then 'ticket'
       else 'transfer'
     end as waiting_for
-  from payouts p join bookings b on b.id = p.booking_id
+  from ${PROVIDER_PAYOUTS} p join bookings b on b.id = p.booking_id
   where p.provider_id = :providerId and (p.earned_at, p.id) < (:afterAt, :afterId)
   order by p.earned_at desc, p.id desc
   limit ${PAGE_LIMIT}`);
