@@ -200,3 +200,12 @@ test('reviews load a page at a time', async ({ backend, openApp }) => {
   await pressButton(page, 'Show more reviews');
   await expect(page.getByRole('article')).toHaveCount(21);
 });
+
+test('Message opens a chat with the sitter', async ({ backend, openApp }) => {
+  const sitter = await addSitter(backend);
+  const page = await openApp(await addOwner(backend), `/sitters/${sitter.id}`);
+  await pressButton(page, 'Message');
+  await page.getByRole('textbox').fill('Are you free in June?');
+  await pressButton(page, 'Send');
+  await expect.poll(async () => (await sitter.ok.get('/conversations')).items).toHaveLength(1);
+});

@@ -1,5 +1,5 @@
-import { FlatList, Platform } from 'react-native';
 import { layout } from '../styles/layout';
+import { InfiniteList } from './InfiniteList';
 import { QueryState, hasData } from './QueryState';
 import { Spinner } from './Spinner';
 import { Strip } from './Strip';
@@ -25,20 +25,14 @@ export function NextPageStatus({ query }) {
 }
 
 /** An infinite list for a `usePagedQuery` result. Render it in a Screen with `scroll={false}`. */
-export const PagedList = ({ query, renderRow, header, empty, ...props }) => (
-  <FlatList
+export const PagedList = ({ query, empty, ...props }) => (
+  <InfiniteList
     data={hasData(query) ? query.data : []}
-    renderItem={({ item, index }) => renderRow(item, index)}
     // The error footer changes the content's height, which fires this again.
     onEndReached={() => !query.isFetchNextPageError && loadNextPage(query)}
-    ListHeaderComponent={header}
-    ListHeaderComponentStyle={layout.stack}
-    ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
-    ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+    empty={<QueryState query={query}>{() => empty}</QueryState>}
+    footer={query.hasNextPage ? <NextPageStatus query={query} /> : null}
     contentContainerStyle={[layout.column, layout.padded]}
-    keyboardShouldPersistTaps="handled"
-    // In a browser a covered screen's rows measure 0, so unmounting them would lose the scroll offset.
-    disableVirtualization={Platform.OS === 'web'}
     {...props}
   />
 );

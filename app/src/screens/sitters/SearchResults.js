@@ -1,5 +1,4 @@
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../components/PagedList';
 import { Strip } from '../../components/Strip';
@@ -10,12 +9,6 @@ import { SearchToolbar } from './SearchToolbar';
 import { SitterTile } from './SitterTile';
 
 export function SearchResults({ query, filters, onChangeFilters, onOpenSitter }) {
-  const listRef = useRef(null);
-  const filterHash = hashKey([filters]);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filterHash]);
-
   const renderRow = (sitter, index) => (
     <View style={[layout.stack, styles.row]}>
       <SitterTile sitter={sitter} serviceType={filters.serviceType} onPress={() => onOpenSitter(sitter.id)} />
@@ -25,7 +18,8 @@ export function SearchResults({ query, filters, onChangeFilters, onOpenSitter })
 
   return (
     <PagedList
-      ref={listRef}
+      // A new search starts at the top.
+      key={hashKey([filters])}
       query={query}
       renderRow={renderRow}
       header={<SearchToolbar filters={filters} onChange={onChangeFilters} />}
