@@ -1,8 +1,13 @@
+const path = require('node:path');
 const { colours } = require('@maplehound/rules/brand');
+const dotenv = require('dotenv');
 
-// docs/phone-builds.md explains these settings.
-const { PUBLIC_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, MAP_TILE_URL, MAP_TILE_CREDIT } =
-  process.env;
+// The root .env is loaded into a copy, so that the server's secrets stay out of the bundler's environment.
+const env = { ...process.env };
+dotenv.config({ path: path.join(__dirname, '../.env'), processEnv: env, quiet: true });
+
+// docs/operating.md explains these settings.
+const { PUBLIC_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, MAP_TILE_URL, MAP_TILE_CREDIT } = env;
 
 module.exports = {
   name: 'Maplehound',
@@ -51,7 +56,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
   ],
   extra: {
-    apiUrl: PUBLIC_URL,
+    apiUrl: PUBLIC_URL && new URL(PUBLIC_URL).origin,
     hasMapKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
     mapTiles: MAP_TILE_URL && { url: MAP_TILE_URL, credit: MAP_TILE_CREDIT },
   },

@@ -1,4 +1,9 @@
+import { registerRootComponent } from 'expo';
 import { createDeviceServices } from './src/config/deviceServices';
+import { MissingApiUrl } from './src/config/MissingApiUrl';
 import { startApp } from './src/startApp';
 
-startApp(createDeviceServices());
+const services = createDeviceServices();
+
+if (services.apiUrl) startApp(services);
+else registerRootComponent(MissingApiUrl);

@@ -9,7 +9,7 @@ import { location } from '../tracking/location';
 
 /** Returns the app's external dependencies, for `startApp`. */
 export function createDeviceServices() {
-  const { apiUrl = '', mapTiles, hasMapKey } = Constants.expoConfig.extra;
+  const { apiUrl, mapTiles, hasMapKey } = Constants.expoConfig.extra;
   return {
     apiUrl,
     mapTiles,
