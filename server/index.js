@@ -14,15 +14,16 @@ await runCommand(async (env) => {
   const processor = await loadProcessor(settings.paymentProcessor, env);
   if (!processor) log.warn('PAYMENT_PROCESSOR is not set, so every payment call will answer 503.');
 
+  // The listeners stay registered: npm forwards a signal that the process group has already received.
+  const stopRequested = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+
   const server = createServer({ settings, db, log, processor, clock: { now: () => new Date() } });
   const { port } = await server.listen({ port: settings.port, host: settings.host });
   server.startSweeping();
   log.info({ port }, 'Maplehound is listening');
 
-  async function stop() {
-    await server.close();
-    await Promise.all([db.destroy(), processor?.close?.()]);
-    log.info('Maplehound has stopped');
-  }
-  process.once('SIGTERM', stop).once('SIGINT', stop);
+  log.info({ signal: await stopRequested }, 'Maplehound is stopping');
+  await server.close();
+  await Promise.all([db.destroy(), processor?.close?.()]);
+  log.info('Maplehound has stopped');
 });
