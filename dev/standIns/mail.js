@@ -16,6 +16,8 @@ const INBOX = `
 /** An SMTP server that keeps what it receives, newest first, with a page to read it on. */
 export async function startMailServer() {
   const messages = [];
+  const deliveryCounts = new Map();
+  const getDeliveryCount = (address) => deliveryCounts.get(address) ?? 0;
   const state = { isDown: false };
 
   const smtp = new SMTPServer({
@@ -29,6 +31,7 @@ export async function startMailServer() {
         const [id, to] = [(messages[0]?.id ?? 0) + 1, session.envelope.rcptTo[0].address];
         messages.unshift({ id, to, subject, text, html, code: /^\d{6}$/m.exec(text)?.[0] });
         messages.splice(KEPT_MESSAGES);
+        deliveryCounts.set(to, getDeliveryCount(to) + 1);
         done();
       }, done);
     },
@@ -42,6 +45,7 @@ export async function startMailServer() {
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
     getMessages,
+    getDeliveryCount,
     getLatestCode: (address) => getMessages(address).find((mail) => mail.code)?.code,
     setDown: (isDown) => void (state.isDown = isDown),
     close: () => new Promise((resolve) => smtp.close(resolve)),
