@@ -38,6 +38,10 @@ export function useLiveUpdates() {
 
   // The server does not replay events that were emitted while the socket was disconnected.
   useSocketEvent('connect', () => refetchQueries(queryClient));
+  // The first 'connect' can precede this hook, which would leave restored queries within `staleTime` unrefetched.
+  useEffect(() => {
+    queryClient.invalidateQueries({}, { cancelRefetch: false });
+  }, [queryClient]);
   useSocketEvent(EVENTS.bookingStatus, ({ bookingId }) => {
     refetchBookings(queryClient);
     refetchAccess(queryClient);
