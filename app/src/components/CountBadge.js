@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { colours } from '../styles/theme';
 import { Text } from './Text';
 
-/** An unread badge. Renders nothing when `count` is 0. */
-export function CountBadge({ count, style }) {
+/** Renders nothing when `count` is 0. A screen reader reads `label`, such as "unread", after the count. */
+export function CountBadge({ count, label, style }) {
   if (!count) return null;
   const countText = count > 99 ? '99+' : count;
+  const labelProps = label && { accessible: true, role: 'img', 'aria-label': `${countText} ${label}` };
   return (
-    <View accessible role="img" aria-label={`${countText} unread`} style={[styles.badge, style]}>
+    <View {...labelProps} style={[styles.badge, style]}>
       <Text variant="label" centred allowFontScaling={false} colour={colours.onDark} style={styles.count}>
         {countText}
       </Text>

@@ -93,7 +93,7 @@ export function BubbleList({ conversation, messages, query }) {
             onPress={scrollToLatest}
             style={styles.jumpButton}
           />
-          <CountBadge count={unreadMessages.length} style={styles.jumpBadge} />
+          <CountBadge count={unreadMessages.length} label="unread" style={styles.jumpBadge} />
         </View>
       )}
       {openPhoto && (

@@ -39,7 +39,7 @@ export function ConversationRow({ conversation, isSelected, now, onPress }) {
           >
             {formatPreview(conversation)}
           </Text>
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} label="unread" />
         </View>
       </View>
     </Card>

@@ -2,5 +2,5 @@ import { CountBadge } from '../../components/CountBadge';
 import { useUnreadMessageCount } from '../../hooks/messages';
 
 export const UnreadMessagesBadge = ({ style }) => (
-  <CountBadge count={useUnreadMessageCount()} style={style} />
+  <CountBadge count={useUnreadMessageCount()} label="unread" style={style} />
 );

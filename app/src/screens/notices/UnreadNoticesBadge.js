@@ -1,4 +1,6 @@
 import { CountBadge } from '../../components/CountBadge';
 import { useUnreadNoticeCount } from '../../hooks/notices';
 
-export const UnreadNoticesBadge = ({ style }) => <CountBadge count={useUnreadNoticeCount()} style={style} />;
+export const UnreadNoticesBadge = ({ style }) => (
+  <CountBadge count={useUnreadNoticeCount()} label="unread" style={style} />
+);
