@@ -2,34 +2,49 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND, later } from '@maplehound/rules/time';
 
 const SWEEP_EVERY_MS = 2 * SECOND;
-const BATCH_SIZE = 8;
+export const MAX_CONCURRENT_ROWS = 8;
+
+/** Claiming postpones `column` by `retryMs`, so other processes skip the row, and a failed row is retried. */
+function claimDueRows(ctx, { table, column, retryMs }, maxRowCount) {
+  const now = ctx.clock.now();
+  const dueIds = ctx
+    .db(table)
+    .select('id')
+    .where(column, '<=', now)
+    .orderBy(column)
+    .limit(maxRowCount)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return ctx
+    .db(table)
+    .whereRaw('id = any(array?)', [dueIds])
+    .update({ [column]: later(now, retryMs) }, '*');
+}
 
 /**
- * Runs `work` on each row whose `column` has come due. Claiming a row moves that time on by `retryMs`, so
- * other processes skip it, and a row that fails or whose process dies comes round again without blocking
- * the rest. `work` clears or resets the column when it is done.
+ * Runs `work` on each row of `queue.table` whose `queue.column` is due. `work` must clear or reset that column.
+ * Rows are claimed as tasks finish, so a stalled task delays no other row.
  */
-export async function workThroughDue(ctx, { table, column, retryMs }, work) {
-  while (!ctx.stopping.aborted) {
-    const now = ctx.clock.now();
-    const due = ctx
-      .db(table)
-      .select('id')
-      .where(column, '<=', now)
-      .orderBy(column)
-      .limit(BATCH_SIZE)
-      .forNoKeyUpdate()
-      .skipLocked();
-    const rows = await ctx
-      .db(table)
-      .whereRaw('id = any(array?)', [due])
-      .update({ [column]: later(now, retryMs) }, '*');
-    if (rows.length === 0) return;
-    await Promise.all(
-      rows.map((row) =>
-        work(ctx, row).catch((err) => ctx.log.error({ err, table, id: row.id }, 'Due work failed')),
-      ),
-    );
+export async function workThroughDue(ctx, queue, work) {
+  const tasks = new Set();
+
+  function startTask(row) {
+    const task = work(ctx, row)
+      .catch((err) => ctx.log.error({ err, table: queue.table, id: row.id }, 'Due work failed'))
+      .finally(() => tasks.delete(task));
+    tasks.add(task);
+  }
+
+  try {
+    while (!ctx.stopping.aborted) {
+      const wasIdle = tasks.size === 0;
+      const rows = await claimDueRows(ctx, queue, MAX_CONCURRENT_ROWS - tasks.size);
+      if (wasIdle && rows.length === 0) return;
+      rows.forEach(startTask);
+      if (tasks.size > 0) await Promise.race([...tasks, pause(SWEEP_EVERY_MS, null, { ref: false })]);
+    }
+  } finally {
+    await Promise.all(tasks);
   }
 }
 
