@@ -1,9 +1,13 @@
-import { EnvMissingError, cleanEnv, email, makeValidator, num, port, str, url } from 'envalid';
+import { EnvMissingError, cleanEnv, email, makeValidator, num, str, url } from 'envalid';
 import * as yup from 'yup';
 
 const checkedBy = (schema) => makeValidator((value) => schema.validateSync(value));
 const secretKey = checkedBy(yup.string().min(32, 'must have at least 32 characters'));
 const phone = checkedBy(yup.string().matches(/^\+1\d{10}$/, 'must look like +18885550100'));
+// Unlike envalid's validator, this accepts 0, which selects a free port.
+const port = checkedBy(
+  yup.number().label('the port').integer().min(0).max(65_535).typeError('must be a number'),
+);
 const issuers = checkedBy(
   yup
     .array(
