@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { metresBetween, moveBy } from '@maplehound/rules/geo';
+import { DAY } from '@maplehound/rules/time';
 import { createApiClient } from '../../dev/apiClient.js';
 import { createAcceptedStay } from '../helpers/bookings.js';
 import { TORONTO, addSitterAt, addSitterLine, fetchAllResults, getIds } from '../helpers/search.js';
@@ -81,6 +82,14 @@ test('a search runs two queries, including authentication', async (context) => {
   }
   await owner.ok.get('/providers/search?sort=rating&acceptsLargeDogs=true');
   assert.equal(onQuery.mock.callCount(), 2);
+});
+
+test('a result’s cached photo link is renewed before it expires', async () => {
+  await addSitter(backend);
+  await fetchAllResults(owner);
+  backend.clock.advance(2 * DAY);
+  const [{ cover }] = await fetchAllResults(owner);
+  assert.equal((await fetch(cover.thumbUrl)).status, 200);
 });
 
 test('search connections have a statement timeout', async () => {

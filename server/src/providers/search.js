@@ -1,12 +1,11 @@
 import { MAX_MONTHS_AHEAD } from '@maplehound/rules/limits';
+import { publicName } from '@maplehound/rules/names';
 import { UUID_PATTERN } from '@maplehound/rules/schemas/fields';
 import { LARGE_DOG_KG, MAX_MAP_PINS, MAX_RATE_FILTER_CENTS } from '@maplehound/rules/schemas/search';
 import { daysBetween, lastBookableDate } from '@maplehound/rules/time';
-import { presentPerson } from '../accounts/users.js';
 import { invalid } from '../core/errors.js';
 import { badCursor, toPage } from '../core/paging.js';
 import { localDate } from '../core/zones.js';
-import { photoLinks } from '../photos/links.js';
 import { selectPageByDistance, selectPageByRating, selectPins } from './searchQueries.js';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -59,12 +58,11 @@ function runSearchQuery(ctx, selectRows, { user, filters, keyset }) {
 }
 
 function presentResult(ctx, row) {
-  const { id, name, photo } = presentPerson(ctx, row.id, row.displayName, row.photoId);
   return {
-    id,
-    name,
-    photo,
-    cover: photoLinks(ctx, row.coverId),
+    id: row.id,
+    name: publicName(row.displayName),
+    photo: ctx.getCachedPhotoLinks(ctx, row.photoId),
+    cover: ctx.getCachedPhotoLinks(ctx, row.coverId),
     homeType: row.homeType,
     hasYard: row.hasYard,
     otherPets: row.otherPets,
