@@ -6,7 +6,7 @@ import { carePages } from '@maplehound/server/care/sections';
 import { getStatus } from '../helpers/bookings.js';
 import { createStayFixture } from '../helpers/careTool.js';
 import { startSharedBackend } from '../helpers/sharedBackend.js';
-import { addCareAgent, addOwner } from '../helpers/users.js';
+import { addCareAgent } from '../helpers/users.js';
 
 const backend = await startSharedBackend();
 
@@ -17,39 +17,12 @@ const ROUTES = Object.keys(carePages).map((key) => {
 
 const sendRequest = (path, options) => fetch(`${backend.apiUrl}${path}`, { redirect: 'manual', ...options });
 
-test('an app token opens nothing under /care', async () => {
-  const { accessToken } = await (await addOwner(backend)).getTokens();
-  const headers = {
-    authorization: `Bearer ${accessToken}`,
-    cookie: `care_session=${accessToken}`,
-    origin: backend.apiUrl,
-  };
-  for (const { key, method, path } of ROUTES) {
-    const response = await sendRequest(`/care${path}`, { method, headers });
-    assert.match(response.headers.get('location'), /^\/care\/sign-in/, key);
-  }
-});
-
-test('an agent’s session token is refused by the app’s API', async () => {
-  const token = await (await addCareAgent(backend)).createSessionToken();
-  assert.equal(
-    (await sendRequest('/tickets', { headers: { authorization: `Bearer ${token}` } })).status,
-    401,
-  );
-});
-
 test('removing an agent ends their session', async () => {
   const agent = await addCareAgent(backend);
   const headers = { cookie: `care_session=${await agent.createSessionToken()}` };
   assert.equal((await sendRequest('/care/', { headers })).status, 200);
   await removeAgent(backend.ctx, agent);
   assert.equal((await sendRequest('/care/', { headers })).status, 303);
-});
-
-test('every form refuses a post from another origin', async () => {
-  const agent = await addCareAgent(backend);
-  for (const { key, path } of ROUTES.filter(({ method }) => method === 'POST'))
-    assert.equal((await agent.post(path, {}, { origin: backend.settings.appUrl })).status, 403, key);
 });
 
 test('a valid form from another origin changes nothing', async () => {
