@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { applyMove, lockCurrentBooking } from '@maplehound/server/bookings/moves';
 import { createUserClient } from '../../dev/userClient.js';
 import { getStatus, requestStay } from '../helpers/bookings.js';
+import { overlapWithTransaction } from '../helpers/locks.js';
 import { startServerProcess } from '../helpers/serverProcess.js';
 import { startSharedBackend } from '../helpers/sharedBackend.js';
 import { addOwner, addSitter } from '../helpers/users.js';
@@ -33,4 +35,18 @@ test('fifty racing accepts from two processes leave one winner and no 5xx', asyn
   );
   outcomes.sort((first, second) => first.httpStatus - second.httpStatus);
   assert.deepEqual(outcomes, [WINNER, ...Array(REQUEST_COUNT - 1).fill(LOSER)]);
+});
+
+test('a request whose hold is recorded during an overlapping capture is declined', async () => {
+  const sitter = await addSitter(backend);
+  const winner = await requestStay(await addOwner(backend), sitter);
+  const loser = await requestStay(await addOwner(backend), sitter);
+  await backend.db('bookings').where({ id: loser.id }).update({ status: 'authorizing' });
+
+  await overlapWithTransaction(
+    backend,
+    async (tx) => applyMove(tx, await lockCurrentBooking(tx, loser.id), 'holdPlaced'),
+    () => sitter.ok.post(`/bookings/${winner.id}/accept`),
+  );
+  assert.equal(await getStatus(sitter, loser), 'declined');
 });

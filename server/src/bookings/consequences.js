@@ -25,7 +25,9 @@ async function tellBoth(tx, booking, kind, details) {
 }
 
 async function declineOverlappingRequests(tx, stay) {
-  for (const id of await overlappingStays(tx, stay, ['requested']).orderBy('id').pluck('id')) {
+  // An 'authorizing' request is locked too, because its hold may be recorded concurrently with this capture.
+  const ids = await overlappingStays(tx, stay, ['authorizing', 'requested']).orderBy('id').pluck('id');
+  for (const id of ids) {
     const request = await lockCurrentBooking(tx, id);
     if (request.status === 'requested') await applyMove(tx, request, 'decline');
   }
