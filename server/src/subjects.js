@@ -16,6 +16,7 @@ import { noticeRoutes } from './notices/routes.js';
 import { sweepOperations } from './payments/operations.js';
 import { sweepPayouts } from './payments/payouts.js';
 import { paymentRoutes } from './payments/routes.js';
+import { sweepUnusedPhotos } from './photos/cleanup.js';
 import { photoRoutes } from './photos/routes.js';
 import { providerRoutes } from './providers/routes.js';
 import { reviewRoutes } from './reviews/routes.js';
@@ -56,4 +57,5 @@ export const sweeps = [
   emailDueNotices,
   forgetExpiredCodes,
   forgetExpiredSessions,
+  sweepUnusedPhotos,
 ];

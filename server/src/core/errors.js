@@ -19,6 +19,8 @@ export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 export const invalid = (fields) => new Refusal(422, 'invalid', Object.values(fields)[0], { fields });
 export const unavailable = (code, message) => new Refusal(503, code, message);
 
+export const createMissingPhotoError = (field) =>
+  invalid({ [field]: 'We can’t find that photo. Add it again.' });
 export const datesTaken = () => conflict('dates_taken', 'Those dates are already booked.');
 
 // Connection, resource, shutdown, timeout and deadlock errors: worth another try.
@@ -32,6 +34,7 @@ function translate(error) {
   if (error.status >= 400 && error.status < 500)
     return new Refusal(error.status, 'unreadable', 'We couldn’t read that request.');
   if (error.constraint === 'no_double_booking') return datesTaken();
+  if (error.constraint?.endsWith('_photo_id_fkey')) return createMissingPhotoError('photoId');
   return null;
 }
 

@@ -3,7 +3,8 @@ import { MAX_PHOTO_PIXELS, PHOTO_DISPLAY_PX } from '@maplehound/rules/limits';
 import sharp from 'sharp';
 import { lockUser } from '../accounts/users.js';
 import { inTransaction, prepared } from '../core/database.js';
-import { invalid } from '../core/errors.js';
+import { createMissingPhotoError, invalid } from '../core/errors.js';
+import { schedulePhotoChecks } from './cleanup.js';
 
 const THUMB_PX = 480;
 
@@ -43,8 +44,9 @@ export async function savePhoto(ctx, uploaderId, bytes, id = randomUUID()) {
       .insert({ id, uploaderId, display, thumb, createdAt: tx.clock.now() })
       .onConflict('id')
       .ignore();
+    await requireOwnPhotos(tx, uploaderId, { id });
+    await schedulePhotoChecks(tx, [id]);
   });
-  await requireOwnPhotos(ctx, uploaderId, { id });
   return id;
 }
 
@@ -61,7 +63,7 @@ export async function requireOwnPhotos(ctx, uploaderId, fields) {
     const ids = [...new Set([value ?? []].flat())];
     const found =
       ids.length > 0 ? await ctx.db('photos').where({ uploaderId }).whereIn('id', ids).pluck('id') : [];
-    if (found.length < ids.length) throw invalid({ [field]: 'We can’t find that photo. Add it again.' });
+    if (found.length < ids.length) throw createMissingPhotoError(field);
   }
 }
 

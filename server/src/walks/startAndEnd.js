@@ -40,7 +40,12 @@ async function recordTap(tx, run, { id, kind, lat, lng }, column, at) {
     .db('walkRuns')
     .where({ id: run.id })
     .update({ [column]: at, lastSignalAt: tx.clock.now() });
-  await tx.db('walkEvents').insert({ runId: run.id, id, kind, at, lat, lng }).onConflict().ignore();
+  const position = run.isRouteErased ? {} : { lat, lng };
+  await tx
+    .db('walkEvents')
+    .insert({ runId: run.id, id, kind, at, ...position })
+    .onConflict()
+    .ignore();
 }
 
 async function requireStartable(tx, { walker, walk, run, at }) {
@@ -49,6 +54,8 @@ async function requireStartable(tx, { walker, walk, run, at }) {
   if (run.releasedAt && at >= run.releasedAt)
     throw conflict('released', 'This walk was cancelled or reassigned before you started it.');
 
+  if (walk.status === 'completed' && at >= walk.closedAt)
+    throw conflict('released', 'Our care team marked this walk as completed before you started it.');
   const earliest = later(walk.startAt, -EARLY_START);
   if (at < earliest)
     throw conflict(
