@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { MINUTE } from '@maplehound/rules/time';
+import { DAY, MINUTE } from '@maplehound/rules/time';
 import { BIO, editListing, getListing, openReview, postDecision } from '../helpers/applications.js';
 import {
   WALK_WINDOW_START,
@@ -145,4 +146,22 @@ test('an accept that races a suspension ends declined, or accepted with a ticket
   assert.equal(suspension.status, 303);
   const expectedTicketCounts = { declined: 0, accepted: 1 };
   assert.equal((await readTickets(request)).length, expectedTicketCounts[await getStatus(owner, request)]);
+});
+
+test('the suspension ticket does not hold the payout of a walker who is swapped in', async () => {
+  const { walker, walk } = await createMatchedWalk(backend);
+  const substitute = await addWalker(backend);
+  await backend.processor.addBank(substitute.id);
+  await suspendProvider(walker);
+  await agent.post(`/walks/${walk.id}/assign`, { walkerId: substitute.id, replacesId: walker.id });
+  backend.clock.set(WALK_WINDOW_START);
+  for (const kind of ['start', 'end'])
+    await substitute.ok.post('/events/walk.event', {
+      id: randomUUID(),
+      bookingId: walk.id,
+      kind,
+      at: WALK_WINDOW_START,
+    });
+  await backend.sweepAt(WALK_WINDOW_START + 2 * DAY);
+  assert.deepEqual((await backend.processor.getApprovedAmounts(walk.id)).payout, [2500]);
 });

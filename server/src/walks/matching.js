@@ -14,6 +14,7 @@ import { conflict } from '../core/errors.js';
 import { localStamp } from '../core/zones.js';
 import { requireProcessor } from '../payments/processor.js';
 import { lockProvider } from '../providers/profiles.js';
+import { resolveSystemTicket } from '../tickets/systemTickets.js';
 import { followRun } from './startAndEnd.js';
 
 const selectWalkers = prepared(`
@@ -87,7 +88,14 @@ export async function assignWalker(tx, agentId, walkId, { walkerId, replacesId =
     by: { role: 'agent', id: agentId },
     changes,
   });
-  // Swapping back to a walker who had already done the walk offline brings the booking up to their record.
-  if (replacesId) await followRun(tx, assigned);
+  if (replacesId) {
+    // An open ticket would block the new walker's payout.
+    await resolveSystemTicket(tx, walkId, 'providerSuspended', {
+      agentId,
+      answer: 'The walker was swapped.',
+    });
+    // A walker who is swapped back in may have already started or ended the walk offline.
+    await followRun(tx, assigned);
+  }
   return walker;
 }
