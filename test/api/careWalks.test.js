@@ -144,3 +144,45 @@ test('a declined payment for a kept record can be sent again', async () => {
   await payWalker(agent, walk, '12.50');
   assert.deepEqual(await sweepAndGetPayouts(bankId), [1250, 1250]);
 });
+
+test('a declined payment for a kept record is listed as failed until it is sent again', async () => {
+  const { walker, agent, walk } = await createDisputedWalk();
+  const getFailedCents = async () => (await walker.ok.get('/payouts')).totals.failedCents;
+  await processor.addBank(walker.id, 'closed');
+  await payWalker(agent, walk, '10');
+  assert.equal(await getFailedCents(), 1000);
+  await processor.addBank(walker.id);
+  await payWalker(agent, walk, '10');
+  assert.equal(await getFailedCents(), 0);
+});
+
+/** An agent completes the substitute's walk, and pays the swapped-out walker. `bank` is a key of TEST_BANKS. */
+async function createSettledSwap(bank) {
+  const fixture = await createSwappedWalk();
+  await processor.addBank(fixture.walker.id, bank);
+  await backend.sweepAt(atMinute(120));
+  await submitBookingForm(fixture.agent, fixture.walk, 'complete');
+  await payWalker(fixture.agent, fixture.walk, '25');
+  return fixture;
+}
+
+test('a walker whose payment for a kept record was declined needs a new bank to delete their account', async () => {
+  const { walker } = await createSettledSwap('closed');
+  assert.equal((await walker.delete('/me')).body.code, 'bank_needed');
+  await processor.addBank(walker.id);
+  assert.equal((await walker.delete('/me')).status, 204);
+});
+
+test('a payout has a booking id only for the walker who can open that booking', async () => {
+  const { walker, substitute, walk } = await createSettledSwap('open');
+  const getBookingId = async (provider) => (await provider.ok.get('/payouts')).items[0].bookingId;
+  assert.deepEqual([await getBookingId(walker), await getBookingId(substitute)], [null, walk.id]);
+});
+
+test('a Start that is tapped after an agent completed the walk is refused', async () => {
+  const { agent, walk, sendWalkEvent } = await createMatchedWalk(backend);
+  await backend.sweepAt(atMinute(120));
+  await submitBookingForm(agent, walk, 'complete');
+  backend.clock.set(atMinute(130));
+  assert.equal((await sendWalkEvent('start')).status, 409);
+});

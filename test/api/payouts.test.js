@@ -136,3 +136,11 @@ test('with no processor, payouts are listed and the bank routes return 503', asy
     assert.deepEqual([status, body.code], [503, 'payments_unavailable']);
   }
 });
+
+test('the processor’s bank account id is recorded as payoutAccountId', async () => {
+  const { sitter } = await createCompletedStay(backend);
+  const bankId = await processor.addBank(sitter.id);
+  await sitter.ok.get('/payouts/bank');
+  const profile = await backend.db('providerProfiles').where({ userId: sitter.id }).first();
+  assert.equal(profile.payoutAccountId, bankId);
+});

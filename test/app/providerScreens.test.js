@@ -71,6 +71,14 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a payout for a reassigned walk is not a link', async () => {
+  await renderAsProvider('/payouts', {
+    'GET /payouts': { ...PAYOUT_PAGE, items: [PAYOUT, { ...PAYOUT, id: STAY.id, bookingId: null }] },
+  });
+  await screen.findByText(/Reassigned/);
+  expect(screen.getAllByRole('button', { name: /Boarding for/ })).toHaveLength(1);
+});
+
 test('"Next 3 months" opens that range for the selected service', async () => {
   const { api } = await renderAsProvider('/availability');
   await pressControl('Daycare', 'tab');

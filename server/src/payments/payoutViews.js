@@ -9,8 +9,10 @@ const PROVIDER_PAYOUTS = `(
   select id, booking_id, amount_cents, status, failure_reason, earned_at, due_at, next_check_at, paid_at, provider_id
   from payouts
   union all
-  select o.id, o.booking_id, o.amount_cents, 'paid', null, o.created_at, o.created_at, null, o.answered_at, r.walker_id
-  from walk_runs r join payment_operations o on o.run_id = r.id and o.status = 'approved')`;
+  select o.id, o.booking_id, o.amount_cents,
+    case o.status when 'approved' then 'paid' when 'declined' then 'failed' else 'pending' end,
+    o.decline_message, o.created_at, o.created_at, null, o.answered_at, r.walker_id
+  from walk_runs r join payment_operations o on o.run_id = r.id and o.retried_at is null)`;
 
 const selectTotals = prepared(`
   select coalesce(sum(amount_cents), 0) as earned_cents,
@@ -19,8 +21,10 @@ const selectTotals = prepared(`
     coalesce(sum(amount_cents) filter (where status = 'failed'), 0) as failed_cents
   from ${PROVIDER_PAYOUTS} p where provider_id = :providerId`);
 
+// `booking_id` is null for a swapped-out walker, who cannot open the booking.
 const selectPayouts = prepared(`
-  select p.id, p.booking_id, p.amount_cents, p.status, p.failure_reason, p.earned_at, p.due_at, p.paid_at,
+  select p.id, p.amount_cents, p.status, p.failure_reason, p.earned_at, p.due_at, p.paid_at,
+    case when b.provider_id = p.provider_id then b.id end as booking_id,
     b.service_type, b.status as booking_status, b.dogs, b.start_date, b.end_date, b.time_zone,
     (select display_name from users where id = b.owner_id) as owner_name,
     case
@@ -41,15 +45,17 @@ const presentPayout = ({ ownerName, failureReason, earnedAt, dueAt, paidAt, time
   ownerName: publicName(ownerName),
   failureReason: payout.status === 'failed' ? failureReason : null,
   due: payout.status === 'pending' ? localStamp(dueAt, timeZone) : null,
-  paid: paidAt && localStamp(paidAt, timeZone),
+  paid: payout.status === 'paid' ? localStamp(paidAt, timeZone) : null,
 });
+
+export const getPayoutTotals = async (ctx, providerId) => (await selectTotals(ctx, { providerId }))[0];
 
 /** Returns one page of payouts, newest first, and the `totals` of all pages. */
 export async function listPayouts(ctx, providerId, { cursor }) {
   const position = readTimeCursor(cursor, { newestFirst: true });
-  const [rows, [totals]] = await Promise.all([
+  const [rows, totals] = await Promise.all([
     selectPayouts(ctx, { providerId, now: ctx.clock.now(), ...position }),
-    selectTotals(ctx, { providerId }),
+    getPayoutTotals(ctx, providerId),
   ]);
   const page = toPage(rows, { present: presentPayout, cursorOf: (row) => timeCursor(row.earnedAt, row.id) });
   return { ...page, totals };

@@ -1,25 +1,19 @@
-import { askProcessor } from './processor.js';
+import { syncBankAccount } from './bankAccounts.js';
+import { getPayoutTotals } from './payoutViews.js';
 
 /** Resolves to the total of the pending and failed payouts of `providerId`. */
 export async function sumUnpaidCents(ctx, providerId) {
-  const { sum } = await ctx
-    .db('payouts')
-    .where({ providerId })
-    .whereNot({ status: 'paid' })
-    .sum('amountCents')
-    .first();
-  return sum ?? 0;
+  const { pendingCents, failedCents } = await getPayoutTotals(ctx, providerId);
+  return pendingCents + failedCents;
 }
 
-/** False if `providerId` has no bank account, or if that account declined a payout that is still failed. */
+/** False if `providerId` has no bank account, or if that account declined a payout that has not been retried. */
 export async function hasUsableBank(ctx, providerId) {
-  const bank = await askProcessor(ctx, 'findBankAccount', { providerId });
+  const bank = await syncBankAccount(ctx, providerId);
   if (!bank) return false;
-  const failedBookingIds = ctx.db('payouts').where({ providerId, status: 'failed' }).select('bookingId');
   const declinedOperation = await ctx
     .db('paymentOperations')
-    .where({ kind: 'payout', status: 'declined', target: bank.id })
-    .whereIn('bookingId', failedBookingIds)
+    .where({ isStuck: true, kind: 'payout', status: 'declined', target: bank.id })
     .first('id');
   return !declinedOperation;
 }

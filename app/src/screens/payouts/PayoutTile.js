@@ -24,9 +24,10 @@ function getPayoutMessage({ status, waitingFor, failureReason, due, paid }) {
 
 export function PayoutTile({ payout }) {
   const navigation = useNavigation();
-  const { serviceType, startDate, endDate, status } = payout;
+  const { bookingId, serviceType, startDate, endDate, status } = payout;
+  const openBooking = () => navigation.navigate('Booking', { id: bookingId });
   return (
-    <Card onPress={() => navigation.navigate('Booking', { id: payout.bookingId })}>
+    <Card onPress={bookingId ? openBooking : undefined}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text variant="strong">
@@ -34,7 +35,7 @@ export function PayoutTile({ payout }) {
           </Text>
           <Text variant="quiet">
             {payout.ownerName} · {formatDayRange(startDate, endDate)}
-            {payout.bookingStatus === 'cancelled' && ' · Cancelled'}
+            {bookingId ? payout.bookingStatus === 'cancelled' && ' · Cancelled' : ' · Reassigned'}
           </Text>
         </View>
         <Text variant="figure" colour={colours.primary}>
