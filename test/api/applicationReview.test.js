@@ -180,3 +180,23 @@ test('the pending list shows each application once across its pages', async () =
   assert.match(pages[0].text, /page=2/);
   for (const { id } of applicants) assert.equal(pages.filter(({ text }) => text.includes(id)).length, 1);
 });
+
+test('a new portrait after approval flags the profile, and is shown to the agent as an added photo', async () => {
+  const sitter = await addSitter(backend);
+  const photoId = await addPhoto(backend, sitter.id);
+  await sitter.ok.patch('/me', { photoId });
+  assert.equal((await getApproval(sitter)).needsReview, true);
+  assert.match((await agent.get(`/applications/${sitter.id}`)).text, new RegExp(`${photoId}.*Added photo 1`));
+});
+
+test('saving an unchanged listing keeps the flag for a new portrait', async () => {
+  const sitter = await addSitter(backend);
+  await sitter.ok.patch('/me', { photoId: await addPhoto(backend, sitter.id) });
+  assert.equal((await editListing(sitter, {})).body.needsReview, true);
+});
+
+test('a new portrait before approval does not flag the profile', async () => {
+  const applicant = await addPendingApplicant(backend);
+  await applicant.ok.patch('/me', { photoId: await addPhoto(backend, applicant.id) });
+  assert.equal((await getApproval(applicant)).needsReview, false);
+});

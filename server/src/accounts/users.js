@@ -1,5 +1,6 @@
 import { publicName } from '@maplehound/rules/names';
 import { profileSchema } from '@maplehound/rules/schemas/account';
+import { flagPortraitChange } from '../applications/reReview.js';
 import { requireCityNamed } from '../cities/cities.js';
 import { inTransaction, prepared } from '../core/database.js';
 import { invalid, signedOut } from '../core/errors.js';
@@ -59,6 +60,7 @@ export const updateAccount = (ctx, id, changes) =>
     const city = changes.city === undefined ? user.city : (await requireCityNamed(tx, changes.city)).city;
     if (city !== user.city) await requireCityChangeAllowed(tx, id);
     await requireOwnPhotos(tx, id, { photoId: changes.photoId });
+    if (changes.photoId !== undefined) await flagPortraitChange(tx, user, changes.photoId);
 
     await tx
       .db('users')

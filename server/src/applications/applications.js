@@ -8,7 +8,7 @@ import { photoLinks } from '../photos/links.js';
 import { requireOwnPhotos } from '../photos/photos.js';
 import { lockProvider } from '../providers/profiles.js';
 import { findProfile, readListing, updateProfile, writeListing } from './listings.js';
-import { getFlagColumns } from './reReview.js';
+import { getFlagColumns, getPublicContent } from './reReview.js';
 
 const selectStatus = prepared(`
   select approval_status as status, coalesce(rejection_reason, suspension_reason) as reason,
@@ -72,11 +72,10 @@ export const submitApplication = (ctx, userId, application) =>
 export const updateListing = (ctx, userId, listing) =>
   inTransaction(ctx, async (tx) => {
     const applicant = await lockApplicant(tx, userId);
-    const { profile, isDraft } = applicant;
-    if (isDraft)
+    if (applicant.isDraft)
       throw conflict('not_submitted', 'Your application needs to be submitted. Open it from Home.');
-    const flagColumns =
-      profile.approvalStatus === 'pending' ? {} : getFlagColumns(profile, listing, tx.clock.now());
-    await writeListing(tx, applicant, listing, flagColumns);
+    const photoIds = listing.photos.map(({ id }) => id);
+    const newContent = getPublicContent({ ...listing, photoIds }, applicant.user.photoId);
+    await writeListing(tx, applicant, listing, getFlagColumns(applicant, newContent, tx.clock.now()));
     return getApprovalStatus(tx, userId);
   });

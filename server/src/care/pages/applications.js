@@ -13,10 +13,11 @@ import {
   suspendProvider,
 } from '../../applications/decisions.js';
 import { findProfile } from '../../applications/listings.js';
-import { diffContent } from '../../applications/reReview.js';
+import { diffContent, getPublicContent } from '../../applications/reReview.js';
 import { findCity } from '../../cities/cities.js';
 import { actionsOn } from '../actions.js';
-import { countUpTo100, pageNumber, readPage } from '../paging.js';
+import { formatCount } from '../labels.js';
+import { countUpTo100, createListSchema, readPage } from '../paging.js';
 
 const LISTS = {
   pending: { label: 'Pending', empty: 'Every application has an answer.' },
@@ -55,7 +56,7 @@ const countQueues = (ctx) =>
   Promise.all(['pending', 'flagged'].map((list) => countUpTo100(ctx, queryApplications(ctx, list))));
 
 const addCount = (list, count) =>
-  count ? { ...list, label: `${list.label} (${count > 99 ? '99+' : count})` } : list;
+  count ? { ...list, label: `${list.label} (${formatCount(count)})` } : list;
 
 async function loadList(ctx, { input }) {
   const [pendingCount, flaggedCount] = await countQueues(ctx);
@@ -80,7 +81,9 @@ async function loadDetail(ctx, { params }) {
     title: user.displayName,
     city,
     centreDistanceM: listing.position && metresBetween(listing.position, city),
-    diff: profile.reviewedContent && diffContent(profile.reviewedContent, profile),
+    diff:
+      profile.reviewedContent &&
+      diffContent(profile.reviewedContent, getPublicContent(profile, user.photoId)),
     approver: profile.approvedBy && (await ctx.db('agents').where({ id: profile.approvedBy }).first('name')),
     actions: await actionsOn(ctx, user.id),
     HOME_TYPE_LABELS,
@@ -129,10 +132,7 @@ export const applicationSection = {
   pages: {
     'GET /applications': {
       view: 'applications/list',
-      input: yup.object({
-        list: yup.string().oneOf(Object.keys(LISTS)).default('pending'),
-        page: pageNumber(),
-      }),
+      input: createListSchema(LISTS),
       load: loadList,
     },
     'GET /applications/:id': { view: 'applications/detail', load: loadDetail },
