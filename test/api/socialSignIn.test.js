@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { hash, randomUUID } from 'node:crypto';
+import { generateKeyPairSync, hash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE, SECOND } from '@maplehound/rules/time';
 import { createApiClient } from '../../dev/apiClient.js';
@@ -136,4 +136,24 @@ test('a failed discovery request is a 503 that names the issuer', async () => {
   const { status, body } = await createApiClient(apiUrl).post('/auth/social', { ...input, issuer });
   assert.equal(status, 503);
   assert.match(body.message, /^Demo ID isn’t answering/);
+});
+
+test('a token with no key id is invalid if the issuer has several keys', async () => {
+  const issuer = `${backend.standInUrl}/two-keys`;
+  const generateKey = () =>
+    generateKeyPairSync('ec', { namedCurve: 'P-256' }).publicKey.export({ format: 'jwk' });
+  backend.site.app
+    .get('/two-keys/.well-known/openid-configuration', (_, response) =>
+      response.json({ jwks_uri: `${issuer}/jwks` }),
+    )
+    .get('/two-keys/jwks', (_, response) => response.json({ keys: [generateKey(), generateKey()] }));
+  const apiUrl = await backend.startExtraServer({
+    settings: { ...backend.settings, socialIssuers: [{ ...backend.issuer.config, issuer }] },
+  });
+  const input = {
+    issuer,
+    idToken: `${encodeSegment({ alg: 'ES256' })}.${encodeSegment({})}.AAAA`,
+    nonce: randomUUID(),
+  };
+  assertInvalidToken(await createApiClient(apiUrl).post('/auth/social', input));
 });

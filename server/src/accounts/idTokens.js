@@ -31,7 +31,8 @@ async function getSigningKey(ctx, issuerConfig, header) {
     if (!keySets.has(issuerConfig)) keySets.set(issuerConfig, await discoverKeySet(issuerConfig.issuer));
     return await keySets.get(issuerConfig)(header);
   } catch (error) {
-    if (error instanceof errors.JWKSNoMatchingKey) throw error;
+    if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys)
+      throw error;
     ctx.log.warn({ err: error, issuer: issuerConfig.issuer }, 'Failed to fetch the issuer’s signing keys');
     throw unavailable(
       'issuer_unavailable',
