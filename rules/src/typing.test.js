@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { formatDayRange, formatDistance, formatMoney, formatTime, formatTimeRange } from './format.js';
 import { citiesMatching, initials, publicName } from './names.js';
 import { profileSchema } from './schemas/account.js';
-import { cents, text, weightKg } from './schemas/fields.js';
+import { calendarDate, cents, text, weightKg } from './schemas/fields.js';
 import { addDays, addMonths, daysBetween, isCalendarDate, offsetOf, stampAt } from './time.js';
 
 fc.configureGlobal({ seed: 2027 });
@@ -97,4 +97,24 @@ test('dates, times, distances and names read as Canadians write them', () => {
     [publicName('Amélie de la Tour'), publicName('Cher'), initials('élise roy')],
     ['Amélie T.', 'Cher', 'ÉR'],
   );
+});
+
+test('a space in an amount is read only as a thousands separator', () => {
+  const amount = cents({ max: 1_000_000 });
+  assert.equal(amount.validateSync('1\u202F250,50 $'), 125_050);
+  assert.throws(() => amount.validateSync('4 50'), /Enter an amount in dollars/);
+});
+
+test('an amount can have its currency before or after it', () => {
+  for (const typed of ['CAD 45', 'CA$45', '$ 45', '45 $', '45 CAD', '$45 CAD'])
+    assert.equal(cents({ max: 5000 }).validateSync(typed), 4500);
+});
+
+test('a postal code can have a typographic dash or full-width characters', () => {
+  for (const typed of ['H2X\u20111Y4', 'H2X–1Y4', 'Ｈ２Ｘ１Ｙ４'])
+    assert.equal(read('postalCode', typed), 'H2X 1Y4');
+});
+
+test('a date in another format gets a message that names the format', () => {
+  assert.throws(() => calendarDate().validateSync('01/04/2022'), /YYYY-MM-DD/);
 });

@@ -30,8 +30,9 @@ const phone = () =>
 const postalCode = () =>
   typedString((typed) =>
     typed
+      .normalize('NFKC')
       .toUpperCase()
-      .replace(/[\s.–-]/g, '')
+      .replace(/[\s.\u2010-\u2015-]/g, '')
       .replace(/^(.{3})(.{3})$/, '$1 $2'),
   )
     .required('Enter your postal code.')

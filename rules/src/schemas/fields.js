@@ -52,7 +52,12 @@ export const id = () =>
 export const choice = (values, message) => typedString().oneOf(values, message).required(message);
 
 export const calendarDate = () =>
-  typedString().test('date', 'That date does not exist.', (value) => value == null || isCalendarDate(value));
+  typedString().test(
+    'date',
+    ({ value }) =>
+      /^\d{4}-\d\d-\d\d$/.test(value) ? 'That date does not exist.' : 'Write the date as YYYY-MM-DD.',
+    (value) => value == null || isCalendarDate(value),
+  );
 
 export const clockTime = () => typedString().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time of day.');
 
@@ -85,9 +90,10 @@ export const weightKg = () =>
     .max(120, 'The weight can be up to 120 kg.');
 
 function readCents(typed) {
-  const amount = typed.replace(/^(CA?)?\$|\$?\s*(CAD)?$|\s/gi, '');
-  const [, whole, fraction = ''] = /^(\d+|\d{1,3}(?:,\d{3})+)(?:[.,](\d{0,2}))?$/.exec(amount) ?? [];
-  return whole ? Number(whole.replaceAll(',', '')) * 100 + Number(fraction.padEnd(2, '0')) : NaN;
+  const amount = typed.replace(/^(CAD?|C(?=\$))? ?\$? ?| ?\$? ?(CAD)?$/gi, '');
+  // A comma or a space before three digits is a thousands separator.
+  const [, whole, fraction = ''] = /^(\d+|\d{1,3}(?:[, ]\d{3})+)(?:[.,](\d{0,2}))?$/.exec(amount) ?? [];
+  return whole ? Number(whole.replace(/\D/g, '')) * 100 + Number(fraction.padEnd(2, '0')) : NaN;
 }
 
 /** Cents. A number is already cents; text is dollars as typed, such as "$50" or "50,00". */
