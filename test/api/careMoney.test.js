@@ -166,3 +166,10 @@ test('an unanswered operation is listed as stuck, but cannot be retried with a n
   );
   assert.deepEqual((await getAmounts(stay)).refund, [18645]);
 });
+
+test('a cancellation whose refund field is left blank is refused', async () => {
+  const { agent, stay } = await createStayFixture(backend);
+  const { text } = await submitBookingForm(agent, stay, 'cancel', { refundCents: '' });
+  assert.match(text, /Enter the amount to refund, or 0/);
+  assert.equal((await getAmounts(stay)).refund, undefined);
+});

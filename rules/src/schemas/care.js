@@ -12,7 +12,14 @@ export const bookingActionSchema = yup.object({
   lastActionId: yup.number().default(0),
 });
 
-export const agentCancelSchema = bookingActionSchema.shape({ refundCents: cents({ max: MAX_AMOUNT_CENTS }) });
+/** An absent `refundCents` means a full refund. A blank one is refused, because it could also mean no refund. */
+export const agentCancelSchema = bookingActionSchema.shape({
+  refundCents: cents({ max: MAX_AMOUNT_CENTS }).test(
+    'blank',
+    'Enter the amount to refund, or 0.',
+    (value, { originalValue }) => value !== undefined || originalValue === undefined,
+  ),
+});
 
 export const agentAmountSchema = bookingActionSchema.shape({
   amountCents: cents({ min: 1, max: MAX_AMOUNT_CENTS }).required('Enter the amount.'),
