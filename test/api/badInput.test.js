@@ -34,8 +34,8 @@ async function assertNoServerError(key, build, send) {
   for (const { path, value } of generateMutations(key, request)) {
     const status = await send(replaceAtPath(request, path, value));
     if (status >= 500) failures.push(`${status} for ${path.join('.')} = ${inspect(value).slice(0, 80)}`);
-    // An accepted write may have used up its record, and later values would stop at a 409.
-    if (status < 400 && !key.startsWith('GET')) request = await build(fixture);
+    // An accepted request may have used up its record or its id, and later values would stop at a 409.
+    if (status < 400 && !/^(GET|PUT|PATCH) /.test(key)) request = await build(fixture);
   }
   assert.deepEqual(failures, []);
 }
@@ -66,7 +66,10 @@ test('each case has every field of its schema', async () => {
   }
 });
 
+const hasNoFields = (key, route) => !route.input && !key.includes(':');
+
 for (const [key, { build }] of Object.entries(API_CASES)) {
+  if (hasNoFields(key, routes[key])) continue;
   test(`bad values in ${key} give no 5xx`, () =>
     assertNoServerError(key, build, async (request) => {
       return (await callApi(request.caller ?? signedOutClient, key, request)).status;
@@ -85,6 +88,7 @@ for (const [name, { build }] of Object.entries(EVENT_CASES)) {
 }
 
 for (const [key, build] of Object.entries({ ...CARE_CASES, ...PUBLIC_CARE_CASES })) {
+  if (key === 'POST /sign-out' || (key in carePages && hasNoFields(key, carePages[key]))) continue;
   const headers = key in CARE_CASES ? agentHeaders : {};
   test(`bad values in care ${key} give no 5xx`, () =>
     assertNoServerError(key, build, async (request) => {
