@@ -1,11 +1,12 @@
 import { MINUTE } from '@maplehound/rules/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { LIVE_WALK, WALK } from './standIns/bookings';
+import { USER } from './standIns/accounts';
+import { LIVE_WALK, WALK, WALK_RECORD } from './standIns/bookings';
 import { expoLocation, setPermission } from './standIns/expoLocation';
 import { fitToCoordinates } from './standIns/reactNativeMaps';
 import { createDevice } from './support/device';
-import { advanceTimers, pressControl, renderApp } from './support/renderApp';
+import { advanceTimers, pressControl, pressDialogButton, renderApp } from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 
@@ -46,6 +47,40 @@ test('a rejected start event shows the server’s reason', async () => {
   device.api.failNext('POST /events/walk.event', 409, { message: 'This walk was cancelled.' });
   await renderWalkRunner(device);
   expect(await screen.findByText('1 update didn’t send. This walk was cancelled.')).toBeOnTheScreen();
+});
+
+test('a start that cannot be saved shows an error', async () => {
+  const { services } = await renderApp(`/walks/${WALK.id}`, createDevice({ role: 'provider' }));
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('database or disk is full'));
+  await pressControl('Start walk');
+  expect(await screen.findByText(/couldn’t start the walk/)).toBeOnTheScreen();
+});
+
+test('a walk can be continued after its rejected end event is discarded', async () => {
+  const routes = {
+    [`GET /bookings/${WALK.id}`]: { ...WALK, status: 'in_progress' },
+    [`GET /walks/${WALK.id}`]: { ...WALK_RECORD, bookingId: WALK.id },
+  };
+  const { api } = await renderApp(`/walks/${WALK.id}`, createDevice({ role: 'provider', routes }));
+  await pressControl('Continue on this device');
+  api.failNext('POST /events/walk.event', 422);
+  await pressControl('End walk');
+  await pressDialogButton('End walk');
+  await pressControl('Discard');
+  await pressDialogButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'Continue on this device' })).toBeOnTheScreen();
+});
+
+test('a walk that ended offline stays finished after the next walk starts', async () => {
+  const device = createDevice({ role: 'provider' });
+  const { runtime } = await renderApp(`/walks/${WALK.id}`, device);
+  await pressControl('Start walk');
+  device.api.setOffline(true);
+  await act(runtime.tracker.endWalk);
+  await act(() => runtime.tracker.startWalk(USER.id, LIVE_WALK.id));
+
+  expect(screen.getByText('Walk finished')).toBeOnTheScreen();
 });
 
 test('an offline relaunch reopens the Walk Runner from the saved cache', async () => {

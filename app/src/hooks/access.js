@@ -19,14 +19,13 @@ const startsWithinOneDay = (walk, now) => Date.parse(walk.start) - now < DAY;
 export const refetchAccess = (queryClient) => refetchQueries(queryClient, ['access']);
 
 /** Fetches a booking's access details, and updates the access cache to match. */
-async function syncAccess({ http, accessCache }, bookingId, { shouldCache }) {
+function syncAccess({ http, accessCache }, bookingId, { shouldCache }) {
   // A 404 means that the walk was reassigned.
-  const access = await fetchAccess(http, bookingId).catch((error) =>
-    error.status === 404 ? HIDDEN_ACCESS : Promise.reject(error),
-  );
-  if (!access.visible) await accessCache.removeEntry(bookingId);
-  else if (shouldCache) await accessCache.saveEntry(bookingId, access);
-  return access;
+  const fetchAccessOrHidden = () =>
+    fetchAccess(http, bookingId).catch((error) =>
+      error.status === 404 ? HIDDEN_ACCESS : Promise.reject(error),
+    );
+  return accessCache.syncEntry(bookingId, fetchAccessOrHidden, { shouldCache });
 }
 
 /** Returns `{ visible, address?, accessInstructions? }` for the viewer, or undefined while loading. */

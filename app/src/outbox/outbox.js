@@ -4,7 +4,8 @@ import { SECOND } from '@maplehound/rules/time';
 import { randomUUID } from 'expo-crypto';
 import { isPermanentError } from '../api/errors';
 import { getOutboxKeyPrefix } from '../config/storageKeys';
-import { createSerialQueue } from '../utils/serialQueue';
+import { parseStoredJson } from '../utils/parseStoredJson';
+import { createStatefulQueue } from '../utils/serialQueue';
 import { createEmitter, createStore } from '../utils/store';
 
 const MAX_BACKOFF_MS = 30 * SECOND;
@@ -32,16 +33,16 @@ export function createOutbox({ userId, storage, photoStore, sendBatch }) {
   const keyPrefix = getOutboxKeyPrefix(userId);
   const items = createStore([]);
   const deliveryEmitter = createEmitter();
-  const runSerially = createSerialQueue();
+  const runSerially = createStatefulQueue(loadItems);
   const activeDrains = new Map();
   let retryCount = 0;
   let retryTimer;
 
-  const itemsLoaded = runSerially(async () => {
+  async function loadItems() {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-    const entries = await storage.multiGet(keys);
-    items.set(entries.map(([, json]) => JSON.parse(json)).sort((a, b) => a.sequence - b.sequence));
-  });
+    const storedItems = (await storage.multiGet(keys)).map(([, json]) => parseStoredJson(json));
+    items.set(storedItems.filter(Boolean).sort((a, b) => a.sequence - b.sequence));
+  }
 
   const writeItem = (item) => storage.setItem(keyPrefix + item.id, JSON.stringify(item));
 
@@ -112,8 +113,7 @@ export function createOutbox({ userId, storage, photoStore, sendBatch }) {
 
   /** Sends pending items. Resolves once `lane`, or every lane if omitted, is empty or paused. */
   async function flush(lane) {
-    await itemsLoaded;
-    startDrains();
+    await runSerially(startDrains);
     await (lane ? activeDrains.get(lane) : Promise.all(activeDrains.values()));
   }
 
@@ -126,7 +126,12 @@ export function createOutbox({ userId, storage, photoStore, sendBatch }) {
       if (photoUri) await photoStore.savePhoto(id, photoUri);
       const sequence = (items.get().at(-1)?.sequence ?? 0) + 1;
       const item = { id, sequence, lane, event, payload, dependsOnId, metadata, hasPhoto: Boolean(photoUri) };
-      await writeItem(item);
+      try {
+        await writeItem(item);
+      } catch (error) {
+        if (photoUri) await photoStore.removePhoto(id);
+        throw error;
+      }
       items.set([...items.get(), item]);
       startDrains();
     });
@@ -136,10 +141,18 @@ export function createOutbox({ userId, storage, photoStore, sendBatch }) {
     startDrains();
   }
 
-  async function clear() {
+  async function clearItems() {
     await runSerially(() => clearTimeout(retryTimer));
     await removeItems(items.get());
   }
 
-  return { items, addItem, retryItems, removeItems, flush, clear, onDelivered: deliveryEmitter.subscribe };
+  return {
+    items,
+    addItem,
+    retryItems,
+    removeItems,
+    flush,
+    clearItems,
+    onDelivered: deliveryEmitter.subscribe,
+  };
 }

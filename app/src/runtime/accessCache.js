@@ -1,4 +1,5 @@
 import { ACCESS_INDEX_KEY, getAccessEntryKey } from '../config/storageKeys';
+import { parseStoredJson } from '../utils/parseStoredJson';
 import { createSerialQueue } from '../utils/serialQueue';
 
 /**
@@ -7,7 +8,8 @@ import { createSerialQueue } from '../utils/serialQueue';
  */
 export function createAccessCache({ secureStore, clock }) {
   const runSerially = createSerialQueue();
-  const readJson = async (key) => JSON.parse(await secureStore.getItem(key));
+  const pendingSyncs = new Set();
+  const readJson = async (key) => parseStoredJson(await secureStore.getItem(key));
 
   /** Applies `transform` to the index, deletes the entries that have expired, and returns the new index. */
   async function updateIndex(transform = (index) => index) {
@@ -42,13 +44,40 @@ export function createAccessCache({ secureStore, clock }) {
       return access ? { ...access, keepUntil } : null;
     });
 
-  return {
-    saveEntry,
-    findEntry,
-    shortenExpiry,
-    removeEntry: (bookingId) => shortenExpiry(bookingId, 0),
-    removeExpired: () => runSerially(() => updateIndex()),
-    listBookingIds: async () => Object.keys(await runSerially(() => updateIndex())),
-    clear: () => runSerially(() => updateIndex(() => ({}))),
-  };
+  function removeEntry(bookingId) {
+    for (const sync of pendingSyncs) if (sync.bookingId === bookingId) pendingSyncs.delete(sync);
+    return shortenExpiry(bookingId, 0);
+  }
+
+  /**
+   * Resolves to the result of `fetchAccess()`, and updates the entry to match. The result is not saved if the
+   * entry was removed while the request was in flight.
+   */
+  async function syncEntry(bookingId, fetchAccess, { shouldCache }) {
+    const sync = { bookingId };
+    if (shouldCache) pendingSyncs.add(sync);
+    try {
+      const access = await fetchAccess();
+      if (!access.visible) await removeEntry(bookingId);
+      else if (pendingSyncs.has(sync)) await saveEntry(bookingId, access);
+      return access;
+    } finally {
+      pendingSyncs.delete(sync);
+    }
+  }
+
+  const removeExpired = () => runSerially(() => updateIndex());
+
+  /** Resolves to the ids of the bookings that are cached, or that will be when their request completes. */
+  async function listBookingIds() {
+    const cachedIds = Object.keys(await removeExpired());
+    return [...cachedIds, ...Array.from(pendingSyncs, (sync) => sync.bookingId)];
+  }
+
+  function clearEntries() {
+    pendingSyncs.clear();
+    return runSerially(() => updateIndex(() => ({})));
+  }
+
+  return { syncEntry, findEntry, shortenExpiry, removeExpired, listBookingIds, clearEntries };
 }

@@ -31,7 +31,7 @@ export function createRuntime(services) {
       Promise.all([
         removeQueryCache(userId),
         storage.removeItem(getRoleKey(userId)),
-        accessCache.clear(),
+        accessCache.clearEntries(),
         clearImageCache(),
       ]),
   });
@@ -66,6 +66,8 @@ export function createRuntime(services) {
 
   function handleForeground() {
     restoreSession();
+    // The OS closes the socket in the background, where the reconnect timer is paused.
+    socket.reconnectNow();
     accessCache.removeExpired().catch(ignoreKeychainError);
   }
 
@@ -106,7 +108,7 @@ export function createRuntime(services) {
   /** Erases everything of `userId` on the device. An expired session differs: it keeps its outbox and walk. */
   async function eraseLocalAccount(userId) {
     await tracker.discardWalk();
-    await getOutbox(userId).clear();
+    await getOutbox(userId).clearItems();
     await session.clearTokens();
   }
 

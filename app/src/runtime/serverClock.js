@@ -8,7 +8,11 @@ const TOLERANCE_MS = 3 * SECOND;
 /** Estimates the server's time, so that a wrong device clock cannot misdate a walk. Times are epoch ms. */
 export function createServerClock(storage) {
   const offset = createStore(0);
-  const ready = storage.getItem(CLOCK_OFFSET_KEY).then((storedOffset) => offset.set(Number(storedOffset)));
+  // After a failed read, the next API response sets `offset`.
+  const ready = storage.getItem(CLOCK_OFFSET_KEY).then(
+    (storedOffset) => offset.set(Number(storedOffset)),
+    () => {},
+  );
 
   return {
     ready,

@@ -1,18 +1,10 @@
 import { SESSION_KEY } from '../config/storageKeys';
+import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore } from '../utils/store';
-
-/** A corrupt value counts as no session, so that it cannot block the launch. */
-function parseTokens(json) {
-  try {
-    return JSON.parse(json);
-  } catch {
-    return null;
-  }
-}
 
 /**
  * Holds the tokens, `{ userId, accessToken, refreshToken }`. `fetchTokens(refreshToken)` requests new ones, and
- * `onCleared(userId)` runs after they are erased.
+ * `onCleared(userId)` runs when they are erased.
  */
 export function createSession({ secureStore, fetchTokens, onCleared }) {
   const state = createStore({ isLoaded: false, userId: null });
@@ -28,7 +20,7 @@ export function createSession({ secureStore, fetchTokens, onCleared }) {
   /** Rejects if the keychain is locked. That does not sign the user out: the next call reads it again. */
   async function getTokens() {
     if (!state.get().isLoaded) {
-      const storedTokens = parseTokens(await secureStore.getItem(SESSION_KEY));
+      const storedTokens = parseStoredJson(await secureStore.getItem(SESSION_KEY));
       if (!state.get().isLoaded) setTokens(storedTokens);
     }
     return tokens;
@@ -42,8 +34,7 @@ export function createSession({ secureStore, fetchTokens, onCleared }) {
   async function clearTokens() {
     const { userId } = state.get();
     setTokens(null);
-    await secureStore.removeItem(SESSION_KEY);
-    if (userId) await onCleared(userId);
+    await Promise.all([secureStore.removeItem(SESSION_KEY), userId && onCleared(userId)]);
   }
 
   async function replaceTokens(staleTokens) {

@@ -4,7 +4,8 @@ import { mergeEvent, routeDistance } from '@maplehound/rules/route';
 import { filterFixes, freshPosition, startFilter } from '@maplehound/rules/routeFilter';
 import { randomUUID } from 'expo-crypto';
 import { TRACKED_WALK_KEY } from '../config/storageKeys';
-import { createSerialQueue } from '../utils/serialQueue';
+import { parseStoredJson } from '../utils/parseStoredJson';
+import { createStatefulQueue } from '../utils/serialQueue';
 import { createStore } from '../utils/store';
 
 // All walks share a lane, so that one walk's 'end' is sent before the next walk's 'start'.
@@ -32,10 +33,9 @@ export function createTracker({ location, storage, clock, getOutbox, accessCache
   const trackedWalk = createStore(null);
   const locationStatus = createStore('available');
   // Location task calls overlap with each other and with UI events.
-  const runSerially = createSerialQueue();
-  runSerially(async () => {
+  const runSerially = createStatefulQueue(async () => {
     await clock.ready;
-    trackedWalk.set(JSON.parse(await storage.getItem(TRACKED_WALK_KEY)));
+    trackedWalk.set(parseStoredJson(await storage.getItem(TRACKED_WALK_KEY)));
   });
 
   async function saveWalk(walk) {
@@ -60,6 +60,8 @@ export function createTracker({ location, storage, clock, getOutbox, accessCache
       walk.filter,
       fixes.map((fix) => ({ ...fix, at: clock.toServerTime(fix.at) })),
     );
+    // Android's quick settings can switch location on without an AppState change.
+    if (points.length > 0) locationStatus.set('available');
     for (const point of points) {
       await getOutbox(walk.userId).addItem({
         lane: WALK_LANE,
@@ -128,8 +130,10 @@ export function createTracker({ location, storage, clock, getOutbox, accessCache
       await enqueueEvent(walk, { kind: 'end', at });
       // `filter` is dropped because its last position is next to the owner's home.
       await saveWalk({ ...walk, filter: null, endedAt: at });
-      await location.stopUpdates();
-      await accessCache.shortenExpiry(walk.bookingId, at + ACCESS_AFTER);
+      await Promise.all([
+        location.stopUpdates(),
+        accessCache.shortenExpiry(walk.bookingId, at + ACCESS_AFTER),
+      ]);
     });
 
   const discardWalk = () => runSerially(() => Promise.all([saveWalk(null), location.stopUpdates()]));

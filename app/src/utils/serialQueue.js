@@ -8,3 +8,20 @@ export function createSerialQueue() {
     return result;
   };
 }
+
+/**
+ * A serial queue whose tasks depend on stored state. `loadState()` starts at once. If it rejects, it is retried
+ * before each task, and no task runs until it has succeeded.
+ */
+export function createStatefulQueue(loadState) {
+  const runSerially = createSerialQueue();
+  let isLoaded = false;
+
+  async function ensureLoaded() {
+    if (!isLoaded) await loadState();
+    isLoaded = true;
+  }
+
+  runSerially(ensureLoaded);
+  return (task) => runSerially(() => ensureLoaded().then(task));
+}

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { IconText } from '../../components/IconText';
 import { Screen } from '../../components/Screen';
 import { Strip } from '../../components/Strip';
+import { useShowToast } from '../../context/ToastHost';
 import { useRuntime } from '../../context/runtime';
 import { useMe } from '../../hooks/account';
 import { useNow } from '../../hooks/device';
@@ -27,6 +28,9 @@ function getStartBlocker(booking, trackedWalk, now) {
 function StartControls({ booking }) {
   const { tracker } = useRuntime();
   const me = useMe();
+  const showToast = useShowToast();
+  const showStartError = () =>
+    showToast('We couldn’t start the walk on this device. Free up some space, then try again.');
   const blocker = getStartBlocker(booking, useTrackedWalk(), useNow(5 * SECOND));
   const wasStartedElsewhere = booking.status === 'in_progress';
   const { data: record } = useWalk(booking.id, { enabled: wasStartedElsewhere });
@@ -45,14 +49,14 @@ function StartControls({ booking }) {
           icon="play"
           label="Continue on this device"
           disabled={Boolean(blocker) || !record?.startedAt}
-          onPress={() => tracker.continueWalk(me.id, record)}
+          onPress={() => tracker.continueWalk(me.id, record).catch(showStartError)}
         />
       ) : (
         <Button
           icon="play"
           label="Start walk"
           disabled={Boolean(blocker)}
-          onPress={() => tracker.startWalk(me.id, booking.id)}
+          onPress={() => tracker.startWalk(me.id, booking.id).catch(showStartError)}
         />
       )}
     </>

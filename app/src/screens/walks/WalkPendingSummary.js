@@ -19,7 +19,7 @@ export const WalkPendingSummary = ({ walk, booking }) => (
         title="Walk finished"
         text="It’s saved on this phone. Open Maplehound when you have signal, and the owner will get it all."
       />
-      <WalkStats walk={walk} durationMinutes={booking.durationMinutes} />
+      {walk && <WalkStats walk={walk} durationMinutes={booking.durationMinutes} />}
     </Card>
   </Screen>
 );

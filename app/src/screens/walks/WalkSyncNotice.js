@@ -13,8 +13,10 @@ function RejectedItemsNotice({ outbox, items, flush }) {
   const showDialog = useShowDialog();
 
   async function discardItems() {
-    // The server rejects every later item of a walk whose 'start' event it rejected.
-    if (items.some(({ id }) => id === tracker.trackedWalk.get()?.startEventId)) await tracker.discardWalk();
+    // Without its 'start' or 'end' event, the tracked walk contradicts the server's and could never be completed.
+    const isStartOrEnd = ({ payload }) =>
+      payload.bookingId === tracker.trackedWalk.get()?.bookingId && ['start', 'end'].includes(payload.kind);
+    if (items.some(isStartOrEnd)) await tracker.discardWalk();
     await outbox.removeItems(items);
   }
 
