@@ -1,15 +1,14 @@
 // `npm run dev`: the API, the stand-ins and the Expo dev server. Pass --phone to serve the local network.
-import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { startBackend } from './backend.js';
 import { createControlRouter } from './control/router.js';
 import { readDevState } from './devState.js';
 import { spawnExpo } from './expo.js';
 import { DATABASE_URL, ensureDatabase } from './postgres.js';
+import { spawnSeed } from './seed/spawnSeed.js';
 import { createMovableClock } from './standIns/clock.js';
 
 function exitWithError(message) {
@@ -50,11 +49,7 @@ await ensureDatabase(DATABASE_URL).catch((error) =>
   ),
 );
 
-// A separate process, because the seed moves the clock and enables sharp's SVG decoder.
-const seed = spawnSync(process.execPath, [fileURLToPath(new URL('seed/run.js', import.meta.url))], {
-  stdio: 'inherit',
-});
-if (seed.status !== 0) process.exit(1);
+await spawnSeed(DATABASE_URL).catch((error) => exitWithError(error.message));
 
 const clock = createMovableClock();
 const backend = await startBackend({
@@ -77,7 +72,7 @@ const expo = spawnExpo(['start', phone ? '--lan' : '--localhost', '--port', Stri
 process.on('SIGINT', () => expo.kill()).on('SIGTERM', () => expo.kill());
 
 console.log(`
-Maplehound is running. Ctrl-C stops it.
+Maplehound is running. The first page load builds the app, which can take a minute. Ctrl-C stops it.
 
   App        ${appUrl}  (open "Demo controls" at the bottom to sign in)
   Care tool  ${backend.apiUrl}/care

@@ -1,4 +1,5 @@
 import { foldPlaceName } from '@maplehound/rules/names';
+import { DAY } from '@maplehound/rules/time';
 import { createUserClient } from '../userClient.js';
 import { drawPortrait, saveSvgPhoto } from './pictures.js';
 import { insertUser } from './rows.js';
@@ -14,6 +15,9 @@ const CITY_CONTACT_DETAILS = {
   Victoria: { areaCode: 250, postalCode: 'V8W 1P6' },
 };
 
+// Older than the seeded booking history.
+const ACCOUNT_AGE_MS = 300 * DAY;
+
 /** Inserts a user with a portrait. The e-mail address is the first name at example.com. */
 export async function seedUser(backend, { name, city = 'Toronto', portrait }, role, index) {
   const { areaCode, postalCode } = CITY_CONTACT_DETAILS[city];
@@ -25,6 +29,7 @@ export async function seedUser(backend, { name, city = 'Toronto', portrait }, ro
     city,
     postalCode,
     roles: [role],
+    createdAt: new Date(backend.clock.now() - ACCOUNT_AGE_MS),
   });
   const photoId = await saveSvgPhoto(backend.ctx, user.id, drawPortrait(portrait, index));
   await backend.db('users').where({ id: user.id }).update({ photoId });
