@@ -1,7 +1,3 @@
-.table {
-  position: relative;
-  overflow-x: auto;
-}
 table {
   width: 100%;
   border-collapse: collapse;
