@@ -43,16 +43,16 @@ export function createMailer(settings) {
   return {
     /**
      * Every value is plain text. Each of `rows` is `[label, value]` or `[label, value, { isTotal: true }]`.
-     * `action` and `footerLink` are `{ label, url }`.
+     * `action` and `footerLink` are `{ label, url }`. `isUrgent` makes the heading red.
      */
-    send({ to, title, body, code = null, rows = [], action = null, footerLink = null }) {
+    send({ to, title, body, code = null, rows = [], action = null, footerLink = null, isUrgent = false }) {
       const content = { title, body, code, rows, action, support, footerLink };
       return transport.sendMail({
         from: { name: 'Maplehound', address: settings.mailFrom },
         to: { address: to },
         subject: title,
         text: renderText(content),
-        html: renderHtml({ ...content, colours }),
+        html: renderHtml({ ...content, colours, isUrgent }),
         attachments: [mark],
       });
     },

@@ -40,6 +40,7 @@ async function mailOnCall(ctx, ticket) {
   await ctx.mailer.send({
     to: ctx.settings.onCallEmail,
     title: `Emergency in ${booking.city}`,
+    isUrgent: true,
     body: `${caller.displayName ?? DELETED_USER}, the ${caller.id === booking.ownerId ? 'owner' : 'provider'}, needs help now. ${ticket.body}`.trim(),
     rows: [...(caller.phone ? [['Call', formatPhone(caller.phone)]] : []), ...bookingRows(booking)],
     action: { label: 'Open the ticket', url: `${ctx.settings.publicUrl}/care/tickets/${ticket.id}` },
