@@ -25,7 +25,7 @@ export const STATUSES = {
   requested: { label: 'Requested', tone: 'waiting', icon: 'clock-outline' },
   accepted: { label: 'Accepted', tone: 'good', icon: 'check-circle-outline' },
   matched: { label: 'Matched', tone: 'good', icon: 'account-check-outline' },
-  in_progress: { label: 'In progress', tone: 'info', icon: 'walk' },
+  in_progress: { label: 'In progress', tone: 'info', icon: 'play-circle-outline' },
   completed: { label: 'Completed', tone: 'over', icon: 'flag-checkered' },
   declined: { label: 'Declined', tone: 'bad', icon: 'close-circle-outline' },
   expired: { label: 'Expired', tone: 'over', icon: 'timer-sand-complete' },

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { colours, fonts, radii, sizes, space } from '../styles/theme';
+import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 
 const MODES = { filled: 'contained', outlined: 'outlined', plain: 'text' };
@@ -19,10 +20,11 @@ export function Button({
 }) {
   const colour = danger ? colours.error : colours.primary;
   const isDisabled = Boolean(disabled || busy);
+  const renderIcon = icon && (({ color }) => <Icon name={icon} size={20} colour={color} />);
   return (
     <PaperButton
       mode={MODES[kind]}
-      icon={busy ? renderSpinner : icon}
+      icon={busy ? renderSpinner : renderIcon}
       disabled={isDisabled}
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel ?? label}

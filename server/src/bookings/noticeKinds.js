@@ -14,7 +14,7 @@ export const periodOf = ({ serviceType, startAt, endAt, timeZone }) =>
 function buildScheduleRows(booking) {
   if (isWalk(booking))
     return [
-      ['Starts', periodOf(booking)],
+      ['Start window', periodOf(booking)],
       ['Length', `${booking.durationMinutes} minutes`],
     ];
   return [

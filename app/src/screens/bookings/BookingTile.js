@@ -52,13 +52,15 @@ export function BookingTile({ booking }) {
     <Card onPress={() => navigation.navigate(isLiveWalk ? 'Walk' : 'Booking', { id })}>
       <View style={layout.row}>
         {other ? <Avatar photo={other.photo} name={other.name} /> : <Avatar photo={booking.dogPhoto} />}
-        <View style={layout.fill}>
-          <Text variant="strong" numberOfLines={2}>
-            {getTitle(booking)}
-          </Text>
-          <IconText icon="paw">{dogNames(booking.dogs)}</IconText>
+        <View style={[layout.fill, layout.spread]}>
+          <View style={layout.shrink}>
+            <Text variant="strong" numberOfLines={2}>
+              {getTitle(booking)}
+            </Text>
+            <IconText icon="paw">{dogNames(booking.dogs)}</IconText>
+          </View>
+          <Pill {...STATUSES[status]} />
         </View>
-        <Pill {...STATUSES[status]} />
       </View>
       <View style={layout.divider} />
       {isLiveWalk ? <LiveWalkDetails bookingId={id} /> : <ScheduleDetails booking={booking} />}

@@ -24,13 +24,15 @@ export function RequestTile({ booking }) {
       <Tappable onPress={() => navigation.navigate('Booking', { id: booking.id })} style={layout.stack}>
         <View style={layout.row}>
           <Avatar photo={booking.dogPhoto} />
-          <View style={layout.fill}>
-            <Text variant="strong">{dogNames(booking.dogs)}</Text>
-            <Text variant="quiet">
-              {booking.other.name} · {service.label}
-            </Text>
+          <View style={[layout.fill, layout.spread]}>
+            <View style={layout.shrink}>
+              <Text variant="strong">{dogNames(booking.dogs)}</Text>
+              <Text variant="quiet">
+                {booking.other.name} · {service.label}
+              </Text>
+            </View>
+            <Pill {...STATUSES.requested} label={`${formatSpan(Date.parse(booking.expires) - now)} left`} />
           </View>
-          <Pill {...STATUSES.requested} label={`${formatSpan(Date.parse(booking.expires) - now)} left`} />
         </View>
         <View style={layout.divider} />
         <View style={layout.spread}>

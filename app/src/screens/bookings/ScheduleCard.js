@@ -13,7 +13,7 @@ export function ScheduleCard({ booking }) {
     return (
       <Card title={title}>
         <ValueRow label="Day" value={formatWeekday(start)} />
-        <ValueRow label="Starts within" value={formatTimeRange(start, end)} />
+        <ValueRow label="Start window" value={formatTimeRange(start, end)} />
         <ValueRow label="Length" value={`${durationMinutes} minutes`} />
       </Card>
     );

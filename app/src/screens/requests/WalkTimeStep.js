@@ -1,4 +1,4 @@
-import { countOf, formatTimeRange } from '@maplehound/rules/format';
+import { countOf, formatShortTime } from '@maplehound/rules/format';
 import { WINDOW_HOURS } from '@maplehound/rules/schemas/booking';
 import { datePart, lastBookableDate, minutesOf, timeOf, timePart } from '@maplehound/rules/time';
 import { useController, useWatch } from 'react-hook-form';
@@ -15,7 +15,7 @@ function formatWindowHint(city, startTime, windowHours) {
   if (!startTime) return 'A longer window is easier to match.';
   const endTime = timeOf(minutesOf(startTime) + windowHours * 60);
   return appendZoneLabel(
-    `The walk starts within ${formatTimeRange(startTime, endTime)}`,
+    `The walk starts between ${formatShortTime(startTime)} and ${formatShortTime(endTime)}`,
     city.now,
     city.city,
   );

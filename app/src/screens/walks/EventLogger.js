@@ -41,6 +41,13 @@ export function EventLogger({ walk, booking }) {
   const [dogId, setDogId] = useState(null);
   const photoCount = countEvents(walk.events, 'photo');
 
+  const showError = (error) => showToast(error.message);
+
+  async function undoEvent(targetId) {
+    const undo = await tracker.logEvent({ kind: 'undo', targetId });
+    if (!undo) showToast('The walk has ended, so that can’t be undone.');
+  }
+
   async function logEvent(kind) {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
     const event = await tracker.logEvent({ kind, dogId });
@@ -48,7 +55,7 @@ export function EventLogger({ walk, booking }) {
     const stamp = booking ? stampAt(event.at, offsetOf(booking.start)) : toDeviceStamp(event.at);
     showToast(`${EVENT_APPEARANCE[kind].label} logged at ${formatTime(stamp)}`, {
       label: 'Undo',
-      onPress: () => tracker.logEvent({ kind: 'undo', targetId: event.id }),
+      onPress: () => undoEvent(event.id).catch(showError),
     });
   }
 
@@ -58,8 +65,6 @@ export function EventLogger({ walk, booking }) {
     await tracker.logEvent({ kind: 'photo', photoUri });
     showToast('Photo added.');
   }
-
-  const showError = (error) => showToast(error.message);
 
   return (
     <>

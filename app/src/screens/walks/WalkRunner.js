@@ -1,6 +1,6 @@
 import { dogNames } from '@maplehound/rules/format';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +17,9 @@ import { EventLogger } from './EventLogger';
 import { LocationNotice } from './LocationNotice';
 import { WalkSyncNotice } from './WalkSyncNotice';
 import { WalkTimer } from './WalkTimer';
+
+// Below this window height, a JobLink above the Pee and Poo buttons would push them out of view.
+const SHORT_WINDOW_HEIGHT = 740;
 
 function JobLink({ booking }) {
   const navigation = useNavigation();
@@ -46,6 +49,8 @@ export function WalkRunner({ walk, bookingQuery }) {
   const showDialog = useShowDialog();
   const booking = bookingQuery.data;
   const isRevoked = booking?.status === 'cancelled' || bookingQuery.error?.status === 404;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const jobLink = booking && <JobLink booking={booking} />;
 
   function confirmEnd() {
     showDialog({
@@ -71,9 +76,10 @@ export function WalkRunner({ walk, bookingQuery }) {
         </Strip>
       )}
       <LocationNotice walk={walk} />
-      {booking && <JobLink booking={booking} />}
+      {!isShortWindow && jobLink}
       <WalkTimer walk={walk} durationMinutes={booking?.durationMinutes} />
       <EventLogger walk={walk} booking={booking} />
+      {isShortWindow && jobLink}
     </Screen>
   );
 }
