@@ -30,7 +30,16 @@ const administer = (url, sql) => withClient(siblingUrl('postgres', url), (client
 
 export const createDatabase = (url) =>
   administer(url, `create database ${nameIn(url)} encoding 'UTF8' template template0`);
-export const dropDatabase = (url) => administer(url, `drop database if exists ${nameIn(url)} with (force)`);
+
+/** Avoids WITH (FORCE), which fails for a non-superuser while autovacuum is connected to the database. */
+export const dropDatabase = (url) =>
+  withClient(siblingUrl('postgres', url), async (client) => {
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [new pg.Client({ connectionString: url }).database],
+    );
+    await client.query(`drop database if exists ${nameIn(url)}`);
+  });
 
 export const ensureDatabase = (url) =>
   withClient(url, () => {}).catch((error) =>
