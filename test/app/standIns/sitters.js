@@ -1,6 +1,6 @@
 import { datesInRange } from '@maplehound/rules/time';
 
-export const PHOTO = {
+const PHOTO = {
   id: '00000000-0000-4000-8000-000000000020',
   url: 'http://api.test/photo.jpg',
   thumbUrl: 'http://api.test/thumb.jpg',

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 /** Matches visible text only, because covered screens stay in the DOM. */
-export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
+const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 export const expectText = (page, text) => expect(getVisibleText(page, text).first()).toBeVisible();
 

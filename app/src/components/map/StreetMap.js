@@ -1,3 +1,4 @@
+import { moveBy } from '@maplehound/rules/geo';
 import { Suspense, lazy } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/runtime';
@@ -26,6 +27,12 @@ export function StreetMap({ label, style, fitTo, lines = [], pins = [], ...props
     </View>
   );
 }
+
+/** Returns a `fitTo` that shows the circle of `radiusM` around `centre`. */
+export const getCircleCorners = (centre, radiusM) => [
+  moveBy(centre, -radiusM, -radiusM),
+  moveBy(centre, radiusM, radiusM),
+];
 
 // About 150 m. It limits the zoom when `fitTo` has a single position.
 const MIN_HALF_SPAN_DEGREES = 0.0014;

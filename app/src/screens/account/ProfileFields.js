@@ -5,6 +5,7 @@ import { PhotoField } from '../../components/forms/PhotoField';
 import { TextField } from '../../components/forms/TextField';
 import { useMe } from '../../hooks/account';
 import { CityField } from './CityField';
+import { PostalCodeField } from './PostalCodeField';
 
 /** Returns the default values of a `profileSchema` form. */
 export const getProfileValues = (me) => ({
@@ -44,14 +45,7 @@ export function ProfileFields({ form, onUploadingChange }) {
         autoComplete="tel"
       />
       <CityField form={form} />
-      <TextField
-        form={form}
-        name="postalCode"
-        label="Postal code"
-        autoComplete="postal-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <PostalCodeField form={form} />
     </Card>
   );
 }

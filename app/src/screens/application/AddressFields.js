@@ -1,6 +1,7 @@
 import { Card } from '../../components/Card';
-import { TextField } from '../../components/forms/TextField';
 import { CityField } from '../account/CityField';
+import { PostalCodeField } from '../account/PostalCodeField';
+import { StreetAddressField } from '../account/StreetAddressField';
 import { PositionField } from './PositionField';
 import { SectionHeading } from './SectionHeading';
 
@@ -10,22 +11,9 @@ export const AddressFields = ({ form, city }) => (
       An owner sees your address only once you accept their booking.
     </SectionHeading>
     <Card>
-      <TextField
-        form={form}
-        name="address"
-        label="Street address"
-        autoComplete="street-address"
-        autoCapitalize="words"
-      />
+      <StreetAddressField form={form} />
       <CityField form={form} />
-      <TextField
-        form={form}
-        name="postalCode"
-        label="Postal code"
-        autoComplete="postal-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <PostalCodeField form={form} />
     </Card>
     <PositionField key={city.city} form={form} city={city} />
   </>

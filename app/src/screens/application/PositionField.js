@@ -1,5 +1,5 @@
 import { formatDistance } from '@maplehound/rules/format';
-import { metresBetween, moveBy } from '@maplehound/rules/geo';
+import { metresBetween } from '@maplehound/rules/geo';
 import { getPositionError } from '@maplehound/rules/schemas/application';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { IconText } from '../../components/IconText';
-import { StreetMap, useIsMapAvailable } from '../../components/map/StreetMap';
+import { StreetMap, getCircleCorners, useIsMapAvailable } from '../../components/map/StreetMap';
 import { Strip } from '../../components/Strip';
 import { useRuntime } from '../../context/runtime';
 import { radii } from '../../styles/theme';
@@ -16,11 +16,6 @@ import { SectionHeading } from './SectionHeading';
 
 const CITY_VIEWPORT_M = 4000;
 const HOME_VIEWPORT_M = 400;
-
-const getViewport = (centre, radiusM) => [
-  moveBy(centre, -radiusM, -radiusM),
-  moveBy(centre, radiusM, radiusM),
-];
 
 const toPin = (position) => ({
   ...position,
@@ -39,7 +34,9 @@ export function PositionField({ form, city }) {
   const errorMessage = distanceError ?? fieldState.error?.message;
   // Separate from `position`, so that a tap moves the pin and not the map.
   const [viewport, setViewport] = useState(
-    position && !distanceError ? getViewport(position, HOME_VIEWPORT_M) : getViewport(city, CITY_VIEWPORT_M),
+    position && !distanceError
+      ? getCircleCorners(position, HOME_VIEWPORT_M)
+      : getCircleCorners(city, CITY_VIEWPORT_M),
   );
   const [locationStatus, setLocationStatus] = useState('idle');
 
@@ -53,7 +50,7 @@ export function PositionField({ form, city }) {
     const fix = await location.getCurrentFix();
     if (!fix) return setLocationStatus('failed');
     changePosition(fix);
-    setViewport(getViewport(fix, HOME_VIEWPORT_M));
+    setViewport(getCircleCorners(fix, HOME_VIEWPORT_M));
   }
 
   return (

@@ -1,15 +1,10 @@
 import { TextField } from '../../components/forms/TextField';
 import { Strip } from '../../components/Strip';
+import { StreetAddressField } from '../account/StreetAddressField';
 
 export const AccessFields = ({ form }) => (
   <>
-    <TextField
-      form={form}
-      name="address"
-      label="Street address"
-      autoComplete="street-address"
-      autoCapitalize="words"
-    />
+    <StreetAddressField form={form} />
     <TextField
       form={form}
       name="accessInstructions"

@@ -4,7 +4,7 @@ import { SERVICES } from '@maplehound/rules/words';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Stars } from '../../components/Stars';
+import { StarRow } from '../../components/StarRow';
 import { Text } from '../../components/Text';
 import { layout } from '../../styles/layout';
 
@@ -17,7 +17,7 @@ export const ReviewTile = ({ review: { author, rating, text, serviceType, create
           <Text variant="strong" numberOfLines={1} style={layout.fill}>
             {author.name}
           </Text>
-          <Stars rating={rating} size={16} />
+          <StarRow rating={rating} size={16} />
         </View>
         <Text variant="quiet">
           {SERVICES[serviceType].label} · {formatMonth(createdAt)}

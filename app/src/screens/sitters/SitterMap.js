@@ -1,12 +1,11 @@
 import { formatRate } from '@maplehound/rules/format';
-import { moveBy } from '@maplehound/rules/geo';
 import { SERVICES } from '@maplehound/rules/words';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Supercluster from 'supercluster';
-import { StreetMap } from '../../components/map/StreetMap';
+import { StreetMap, getCircleCorners } from '../../components/map/StreetMap';
 import { useCity } from '../../hooks/account';
 import { useSitterPins } from '../../hooks/sitters';
 import { layout } from '../../styles/layout';
@@ -26,12 +25,6 @@ const toFeature = (pin) => ({
   properties: pin,
   geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
 });
-
-/** Returns two opposite corners of the square that contains the circle. */
-const getCircleCorners = (centre, radiusM) => [
-  moveBy(centre, -radiusM, -radiusM),
-  moveBy(centre, radiusM, radiusM),
-];
 
 /** Returns the positions that the map shows for a new search, or null while the centre is unknown. */
 function getSearchExtent(sitterPins, centre, radiusKm) {
