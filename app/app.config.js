@@ -23,6 +23,8 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colours.cream },
     // Without it, Android crashes when the location task gets its first fix.
     permissions: ['RECEIVE_BOOT_COMPLETED'],
+    // Expo's template declares it, and the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     // Routes and messages on the phone stay out of cloud backups.
     allowBackup: false,
   },

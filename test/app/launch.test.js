@@ -109,7 +109,7 @@ describe('with a corrupt cache', () => {
     await renderApp('/more', device);
     await pressControl('Download a fresh copy');
 
-    expect(await screen.findByText(USER.displayName)).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
     expect(await device.services.storage.getAllKeys()).toContain(`${getOutboxKeyPrefix(USER.id)}message-1`);
   });
 
@@ -124,6 +124,6 @@ describe('with a corrupt cache', () => {
 
     await device.services.storage.setItem(CACHE_KEY, validCache);
     await pressControl('Try again');
-    expect(await screen.findByText(USER.displayName)).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
 });

@@ -157,3 +157,13 @@ test('a failed page of reviews can be retried', async () => {
   await pressControl('Try again');
   expect(await screen.findByText('An older review.')).toBeOnTheScreen();
 });
+
+test('a first message to a sitter can be written offline', async () => {
+  const { api } = await renderApp(PROFILE_PATH);
+  await screen.findByText(SITTER.bio);
+  api.setOffline(true);
+  await pressControl('Message');
+  await fillField('Your message', 'Are you free in June?');
+  await pressControl('Send');
+  expect(await screen.findByLabelText('Sending…')).toBeOnTheScreen();
+});

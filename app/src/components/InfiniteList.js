@@ -1,5 +1,6 @@
 import { FlatList } from 'react-native';
 import { layout } from '../styles/layout';
+import { refreshControl } from './refreshControl';
 
 /** A list that calls `onEndReached` shortly before its end. `data` and `keyExtractor` are as in FlatList. */
 export const InfiniteList = ({ renderRow, header, empty, footer, ...props }) => (
@@ -10,6 +11,7 @@ export const InfiniteList = ({ renderRow, header, empty, footer, ...props }) => 
     ListHeaderComponentStyle={layout.stack}
     ListEmptyComponent={empty}
     ListFooterComponent={footer}
+    refreshControl={refreshControl}
     keyboardShouldPersistTaps="handled"
     {...props}
   />

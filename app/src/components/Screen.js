@@ -6,6 +6,7 @@ import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 import { OfflineStrip } from './OfflineStrip';
 import { QueryState } from './QueryState';
+import { refreshControl } from './refreshControl';
 import { TopBar } from './TopBar';
 
 /**
@@ -50,6 +51,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             tabIndex={0}
+            refreshControl={query && refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.column, layout.padded]}
           >

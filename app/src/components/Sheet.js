@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../hooks/device';
 import { layout } from '../styles/layout';
@@ -13,6 +14,10 @@ import { Text } from './Text';
 export function Sheet({ title, onClose, footer, floating, children }) {
   const insets = useSafeAreaInsets();
   const isCentred = useIsWide() || floating;
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted, which would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent
@@ -23,10 +28,17 @@ export function Sheet({ title, onClose, footer, floating, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top + space.xl }, isCentred && styles.centred]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, isCentred ? styles.floating : { paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.panel,
+            isCentred ? [styles.floating, { marginBottom: insets.bottom }] : { paddingBottom: insets.bottom },
+          ]}
+        >
           <View style={styles.header}>
             <Text variant="heading" style={layout.fill}>
               {title}

@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layout } from '../styles/layout';
 import { radii, sizes, space, tones } from '../styles/theme';
 import { Icon } from './Icon';
@@ -15,6 +17,7 @@ const ICONS = {
 /** An inline alert. `actions` is a list of `{ label, onPress }`. `flush` removes the corner radius. */
 export function Strip({ tone = 'info', icon = ICONS[tone], flush, actions = [], children }) {
   const { ink, ground } = tones[tone];
+  useAnnouncement(tone === 'bad' && Children.toArray(children).join(''));
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}

@@ -1,7 +1,8 @@
 import { createContext, use, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { Text } from '../components/Text';
+import { announceText } from '../hooks/useAnnouncement';
 import { colours, fonts, sizes, space } from '../styles/theme';
 
 const ToastContext = createContext(null);
@@ -13,10 +14,12 @@ export const useShowToast = () => use(ToastContext);
 
 export function ToastHost({ children }) {
   const [toast, setToast] = useState(null);
-  const showToast = useCallback(
-    (text, action) => setToast((previous) => ({ text, action, id: (previous?.id ?? 0) + 1 })),
-    [],
-  );
+  const showToast = useCallback((text, action) => {
+    // Snackbar is a live region, which iOS does not support.
+    if (Platform.OS === 'ios') announceText(text);
+    const bottom = BOTTOM_BAR_OFFSET + (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
+    setToast((previous) => ({ text, action, bottom, id: (previous?.id ?? 0) + 1 }));
+  }, []);
 
   return (
     <ToastContext value={showToast}>
@@ -30,7 +33,7 @@ export function ToastHost({ children }) {
           action={
             toast.action && { ...toast.action, labelStyle: styles.actionLabel, contentStyle: styles.action }
           }
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { bottom: toast.bottom }]}
           style={styles.toast}
         >
           <Text colour={colours.onDark}>{toast.text}</Text>
@@ -41,7 +44,7 @@ export function ToastHost({ children }) {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_BAR_OFFSET, alignSelf: 'center', maxWidth: 520 },
+  wrapper: { alignSelf: 'center', maxWidth: 520 },
   toast: { marginHorizontal: space.l },
   action: { minHeight: sizes.touch },
   actionLabel: { fontFamily: fonts.strong, fontSize: 16 },

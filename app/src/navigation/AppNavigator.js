@@ -35,7 +35,7 @@ function Shell({ state, children }) {
 }
 
 export function AppNavigator() {
-  const { tracker } = useRuntime();
+  const { tracker, consumeLaunchUrl } = useRuntime();
   const navigationRef = useNavigationContainerRef();
 
   function reopenTrackedWalk() {
@@ -48,7 +48,7 @@ export function AppNavigator() {
     <NavigationContainer
       ref={navigationRef}
       theme={NAVIGATION_THEME}
-      linking={linking}
+      linking={{ ...linking, getInitialURL: consumeLaunchUrl }}
       documentTitle={DOCUMENT_TITLE}
       onReady={reopenTrackedWalk}
     >

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { refreshTokens, revokeSession } from '../api/account';
 import { createHttp, pingServer } from '../api/http';
 import { getQueryCacheKey, getRoleKey } from '../config/storageKeys';
@@ -83,6 +83,15 @@ export function createRuntime(services) {
     flushOutbox();
   }
 
+  let isLaunchUrlConsumed = false;
+
+  /** The OS keeps returning the launch URL, which must not reopen after a change of user or a crash. */
+  function consumeLaunchUrl() {
+    if (isLaunchUrlConsumed) return null;
+    isLaunchUrlConsumed = true;
+    return Linking.getInitialURL();
+  }
+
   /** Starts the listeners that only a mounted UI needs. Returns a cleanup function. */
   function startListeners() {
     const appStateSubscription = AppState.addEventListener('change', (state) => {
@@ -102,7 +111,11 @@ export function createRuntime(services) {
     onlineManager.setEventListener(() => {});
     onlineManager.setOnline(connection.isOnline.get());
     handleForeground();
-    return () => cleanups.forEach((cleanup) => cleanup());
+    return () => {
+      cleanups.forEach((cleanup) => cleanup());
+      // Android can mount the UI again in the same process, from another link.
+      isLaunchUrlConsumed = false;
+    };
   }
 
   /** Erases everything of `userId` on the device. An expired session differs: it keeps its outbox and walk. */
@@ -130,6 +143,7 @@ export function createRuntime(services) {
     tracker,
     accessCache,
     hasSessionReadFailed,
+    consumeLaunchUrl,
     startListeners,
     restoreSession,
     removeQueryCache,

@@ -7,7 +7,11 @@ async function compressPhoto({ uri, width, height }) {
   if (Math.max(width, height) > PHOTO_DISPLAY_PX)
     context.resize(width > height ? { width: PHOTO_DISPLAY_PX } : { height: PHOTO_DISPLAY_PX });
   const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  const savedImage = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  // Each holds a native bitmap, which would otherwise stay in memory until garbage collection.
+  context.release();
+  image.release();
+  return savedImage.uri;
 }
 
 /** Opens the system picker. Resolves to the URIs of up to `maxCount` compressed photos, or [] if cancelled. */

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { attachPhoto, fillField, pressButton, pressDialogButton } from './actions.js';
+import { attachPhoto, fillField, pressButton } from './actions.js';
 
 export async function sendText(page, text) {
   await fillField(page, 'Your message', text);
@@ -8,7 +8,7 @@ export async function sendText(page, text) {
 
 export async function sendPhoto(page) {
   await attachPhoto(page, 'Add a photo');
-  await pressDialogButton(page, 'Send photo');
+  await pressButton(page, 'Send photo');
 }
 
 /** Locates the status of each bubble whose accessibility label matches `name`. */

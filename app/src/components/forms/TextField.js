@@ -13,6 +13,9 @@ export function TextField({ form, name, label, hint, ...props }) {
         value={String(field.value ?? '')}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
+        accessibilityHint={fieldState.error?.message ?? hint}
+        // The input grows with its text, so that iOS scrolls the form to keep the cursor above the keyboard.
+        scrollEnabled={false}
         {...props}
       />
     </FormField>

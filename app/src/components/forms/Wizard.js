@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { setFormErrors } from '../../hooks/forms';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { FormError } from './FormError';
@@ -9,10 +11,12 @@ import { StepCircles } from './StepCircles';
  * Splits `form` into `steps`, each `{ label, fields, content, buttonLabel?, onNext? }`. The button validates the
  * step's `fields`, then awaits `onNext(values)`. If that rejects, the wizard opens the step with the failing field.
  */
-export function Wizard({ title, form, steps, initialStepIndex = 0, actions }) {
-  const [stepIndex, setStepIndex] = useState(initialStepIndex);
+export function Wizard({ title, form, steps, actions }) {
+  const [stepIndex, setStepIndex] = useState(0);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const step = steps[stepIndex];
+  useSystemBack(stepIndex > 0, showPreviousStep);
+  useAnnouncement(step.label);
 
   // react-hook-form revalidates on change only after handleSubmit, which a wizard does not use.
   const { watch, clearErrors } = form;

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
 import GoogleMap, { Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import { layout } from '../../styles/layout';
 import { colours } from '../../styles/theme';
@@ -6,6 +7,29 @@ import { colours } from '../../styles/theme';
 const EDGE_PADDING = { top: 40, right: 40, bottom: 40, left: 40 };
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+function PinMarker({ pin: { lat, lng, label, view, raised, onPress } }) {
+  const markerRef = useRef(null);
+
+  // Android draws `view` into a bitmap when its size changes, and misses a new colour or a loaded photo.
+  useEffect(() => {
+    if (Platform.OS === 'android') markerRef.current.redraw();
+  }, [lat, lng, label, raised]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={toCoordinate({ lat, lng })}
+      anchor={CENTRE_ANCHOR}
+      zIndex={raised ? 1 : 0}
+      accessibilityLabel={label}
+      onPress={() => onPress?.()}
+    >
+      {/* The bitmap takes the size of the first native child, so that child must not be flattened. */}
+      <View collapsable={false}>{view}</View>
+    </Marker>
+  );
+}
 
 export default function MapCanvas({ south, north, west, east, fitKey, lines, pins, onPress, onMove }) {
   const map = useRef(null);
@@ -64,16 +88,7 @@ export default function MapCanvas({ south, north, west, east, fitKey, lines, pin
         />
       ))}
       {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toCoordinate(pin)}
-          anchor={CENTRE_ANCHOR}
-          zIndex={pin.raised ? 1 : 0}
-          accessibilityLabel={pin.label}
-          onPress={() => pin.onPress?.()}
-        >
-          {pin.view}
-        </Marker>
+        <PinMarker key={pin.id} pin={pin} />
       ))}
     </GoogleMap>
   );

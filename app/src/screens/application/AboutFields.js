@@ -33,4 +33,4 @@ export function AboutFields({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ textBox: { minHeight: 150, maxHeight: 240 } });
+const styles = StyleSheet.create({ textBox: { minHeight: 150 } });

@@ -12,7 +12,7 @@ import { colours, space } from '../../styles/theme';
 import { pickPhotos } from '../../utils/pickPhoto';
 import { ComposerInput } from './ComposerInput';
 import { ContactWarning } from './ContactWarning';
-import { PhotoPreviewSheet } from './PhotoPreviewSheet';
+import { PhotoPreview } from './PhotoPreview';
 
 const STORAGE_ERROR_TEXT = 'We couldn’t save that on this device. Free up some space, then try again.';
 
@@ -56,6 +56,7 @@ export function Composer({ conversation }) {
     queueMessage({ photoUri }).catch(() => showToast(STORAGE_ERROR_TEXT));
   }
 
+  if (photoUri) return <PhotoPreview uri={photoUri} onConfirm={sendPhoto} onClose={closePreview} />;
   return (
     <>
       {isWarningShown && <ContactWarning onConfirm={sendDraft} />}
@@ -81,7 +82,6 @@ export function Composer({ conversation }) {
           onPress={submitDraft}
         />
       </View>
-      {photoUri && <PhotoPreviewSheet uri={photoUri} onConfirm={sendPhoto} onClose={closePreview} />}
     </>
   );
 }

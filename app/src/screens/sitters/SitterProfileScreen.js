@@ -43,7 +43,13 @@ function SitterProfile({ sitterQuery, params }) {
         kind="outlined"
         icon="message-text-outline"
         label="Message"
-        onPress={() => openChat({ ownerId: me.id, providerId: sitter.id })}
+        onPress={() =>
+          openChat({
+            ownerId: me.id,
+            providerId: sitter.id,
+            other: { id: sitter.id, name: sitter.name, photo: sitter.photo },
+          })
+        }
         style={styles.action}
       />
       {hasOffers && (

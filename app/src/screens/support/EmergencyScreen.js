@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Strip } from '../../components/Strip';
 import { useIsOnline } from '../../hooks/device';
 import { useCreateEmergencyTicket, useTicketBookings } from '../../hooks/tickets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BookingPicker } from './BookingPicker';
 import { CallSupportButton } from './CallSupportButton';
 import { SupportIntro } from './SupportIntro';
@@ -51,6 +52,7 @@ export function EmergencyScreen({ route }) {
   const { mutate, reset, isPending, isSuccess, error } = useCreateEmergencyTicket();
   const bookings = bookingsQuery.data?.filter((booking) => booking.canRaiseEmergency);
   const bookingId = selectedId ?? bookings?.[0]?.id;
+  useAnnouncement(isSuccess && STATES.sent.title);
 
   function selectBooking(id) {
     if (id !== bookingId) reset();

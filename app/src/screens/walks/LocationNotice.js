@@ -13,6 +13,13 @@ const STATUS_MESSAGES = {
     'Only your approximate location is allowed, which is too rough for a route. Turn on precise location.',
 };
 
+/** Android's location switch is in the system's settings. The permission is in the app's. */
+function openLocationSettings(locationStatus) {
+  if (Platform.OS === 'android' && locationStatus === 'off')
+    Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  else Linking.openSettings();
+}
+
 /** Explains why no route is being recorded. Renders nothing while fixes are arriving. */
 export function LocationNotice({ walk }) {
   const { tracker } = useRuntime();
@@ -23,7 +30,7 @@ export function LocationNotice({ walk }) {
     // A phone rechecks the permission when the app returns from Settings. A browser has no settings link.
     const action = Platform.select({
       web: { label: 'Try again', onPress: () => tracker.startLocationUpdates({ shouldPrompt: true }) },
-      default: { label: 'Settings', onPress: () => Linking.openSettings() },
+      default: { label: 'Settings', onPress: () => openLocationSettings(locationStatus) },
     });
     return (
       <Strip tone="warning" icon="map-marker-off-outline" actions={[action]}>

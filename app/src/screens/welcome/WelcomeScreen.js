@@ -5,6 +5,7 @@ import { IconText } from '../../components/IconText';
 import { Wordmark } from '../../components/Wordmark';
 import { useIsWide } from '../../hooks/device';
 import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { layout } from '../../styles/layout';
 import { colours, paints, radii, space } from '../../styles/theme';
 import { CodeForm } from './CodeForm';
@@ -16,7 +17,9 @@ export function WelcomeScreen() {
   const [isCodeSent, setIsCodeSent] = useState(false);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const showEmailForm = () => setIsCodeSent(false);
   useHideSplashScreen();
+  useSystemBack(isCodeSent, showEmailForm);
 
   function handleCodeSent(recipient) {
     setEmail(recipient);
@@ -42,7 +45,7 @@ export function WelcomeScreen() {
         >
           <Wordmark />
           {isCodeSent ? (
-            <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+            <CodeForm email={email} onChangeEmail={showEmailForm} />
           ) : (
             <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
           )}
