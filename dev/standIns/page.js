@@ -12,7 +12,7 @@ const FRAME = `<!doctype html>
   form { display: grid; gap: 12px; }
   small { display: block; color: ${colours.quiet}; overflow-wrap: anywhere; }
   input { padding: 12px; border: 1px solid ${colours.inputBorder}; border-radius: 8px; font: inherit; }
-  .note { padding: 8px 12px; border-radius: 8px; background: ${tones.warning.ground}; color: ${tones.warning.ink}; }
+  .note { padding: 8px 12px; border-radius: 8px; background: ${tones.warning.background}; color: ${tones.warning.foreground}; }
   .choice { padding: 16px; border: 1px solid ${colours.divider}; border-radius: 12px; background: ${colours.card};
     color: inherit; font: inherit; text-align: left; text-decoration: none; cursor: pointer; }
   .choice:hover { border-color: ${colours.primary}; }

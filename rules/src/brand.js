@@ -22,19 +22,19 @@ export const colours = {
   shadow: 'rgba(43, 44, 34, 0.1)',
 };
 
-/** Text and ground pairs, each at least 4.5:1. */
+/** Foreground and background pairs, each at least 4.5:1. */
 export const tones = {
-  waiting: { ink: '#B8430A', ground: '#FFF7ED' },
-  good: { ink: '#3F6B2A', ground: colours.green },
-  info: { ink: '#1F6A85', ground: colours.blue },
-  over: { ink: '#5F5F59', ground: '#EFEFEC' },
-  bad: { ink: colours.error, ground: '#FDECEE' },
-  warning: { ink: '#7A4A00', ground: colours.cream },
-  olive: { ink: colours.primary, ground: colours.green },
-  maple: { ink: colours.maple, ground: colours.cream },
-  solid: { ink: colours.onDark, ground: colours.primary },
-  pee: { ink: '#7A5A00', ground: '#FFE9A8' },
-  poo: { ink: '#6B4423', ground: '#EBD9C8' },
+  waiting: { foreground: '#B8430A', background: '#FFF7ED' },
+  good: { foreground: '#3F6B2A', background: colours.green },
+  info: { foreground: '#1F6A85', background: colours.blue },
+  over: { foreground: '#5F5F59', background: '#EFEFEC' },
+  bad: { foreground: colours.error, background: '#FDECEE' },
+  warning: { foreground: '#7A4A00', background: colours.cream },
+  olive: { foreground: colours.primary, background: colours.green },
+  maple: { foreground: colours.maple, background: colours.cream },
+  solid: { foreground: colours.onDark, background: colours.primary },
+  pee: { foreground: '#7A5A00', background: '#FFE9A8' },
+  poo: { foreground: '#6B4423', background: '#EBD9C8' },
 };
 
 /** Paints for the drawing on the Welcome screen. */

@@ -5,15 +5,20 @@ import { Icon } from './Icon';
 
 /** An icon on a tinted circle, or a rounded square. */
 export function IconBadge({ icon, tone = 'olive', size = 44, square }) {
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   return (
     <View
       style={[
         layout.centre,
-        { width: size, height: size, borderRadius: square ? radii.card : size / 2, backgroundColor: ground },
+        {
+          width: size,
+          height: size,
+          borderRadius: square ? radii.card : size / 2,
+          backgroundColor: background,
+        },
       ]}
     >
-      <Icon name={icon} size={Math.round(size * 0.52)} colour={ink} />
+      <Icon name={icon} size={Math.round(size * 0.52)} colour={foreground} />
     </View>
   );
 }

@@ -5,11 +5,11 @@ import { Text } from './Text';
 
 /** For a status, spread an entry of the rules' `STATUSES` into it. */
 export function Pill({ label, tone, icon }) {
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: ground }]}>
-      {icon && <Icon name={icon} size={15} colour={ink} />}
-      <Text variant="label" colour={ink} style={styles.label}>
+    <View style={[styles.pill, { backgroundColor: background }]}>
+      {icon && <Icon name={icon} size={15} colour={foreground} />}
+      <Text variant="label" colour={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

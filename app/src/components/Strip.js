@@ -16,20 +16,20 @@ const ICONS = {
 
 /** An inline alert. `actions` is a list of `{ label, onPress }`. `flush` removes the corner radius. */
 export function Strip({ tone = 'info', icon = ICONS[tone], flush, actions = [], children }) {
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   useAnnouncement(tone === 'bad' && Children.toArray(children).join(''));
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}
-      style={[styles.strip, { backgroundColor: ground }, !flush && styles.rounded]}
+      style={[styles.strip, { backgroundColor: background }, !flush && styles.rounded]}
     >
-      <Icon name={icon} size={20} colour={ink} />
-      <Text variant="quiet" colour={ink} style={[layout.fill, styles.text]}>
+      <Icon name={icon} size={20} colour={foreground} />
+      <Text variant="quiet" colour={foreground} style={[layout.fill, styles.text]}>
         {children}
       </Text>
       {actions.map(({ label, onPress }) => (
         <Tappable key={label} onPress={() => onPress()} style={[layout.centre, styles.action]}>
-          <Text variant="label" colour={ink}>
+          <Text variant="label" colour={foreground}>
             {label}
           </Text>
         </Tappable>

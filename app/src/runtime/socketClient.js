@@ -45,12 +45,12 @@ export function createSocketClient({ apiUrl, openSocket, session }) {
       );
     });
 
-    function close() {
+    function closeSocket() {
       clearTimeout(reconnectTimer);
       socket.disconnect();
     }
 
-    return { userId, socket, close };
+    return { userId, socket, closeSocket };
   }
 
   return {
@@ -64,7 +64,7 @@ export function createSocketClient({ apiUrl, openSocket, session }) {
     /** Connects as `userId`, or disconnects when it is null. */
     setUser(userId) {
       if (current?.userId === userId) return;
-      current?.close();
+      current?.closeSocket();
       current = userId ? openConnection(userId) : null;
     },
 

@@ -18,7 +18,8 @@ const themeCss = [
     .map(([name, value]) => `--${name}: ${value};`)
     .join('')}}`,
   ...Object.entries(tones).map(
-    ([name, { ink, ground }]) => `.tone-${name} {color: ${ink}; background: ${ground};}`,
+    ([name, { foreground, background }]) =>
+      `.tone-${name} {color: ${foreground}; background: ${background};}`,
   ),
 ].join('\n');
 

@@ -7,13 +7,13 @@ import { DAY_MARKS } from './dayMarks';
 export const CalendarLegend = ({ marks }) => (
   <View style={[layout.wrap, styles.legend]}>
     {marks.map((name) => {
-      const { label, ink, ground, hasStrikethrough } = DAY_MARKS[name];
+      const { label, foreground, background, hasStrikethrough } = DAY_MARKS[name];
       return (
         <View key={name} style={styles.entry}>
-          <View aria-hidden style={[layout.centre, styles.sample, { backgroundColor: ground }]}>
+          <View aria-hidden style={[layout.centre, styles.sample, { backgroundColor: background }]}>
             <Text
               variant="caption"
-              colour={ink}
+              colour={foreground}
               allowFontScaling={false}
               style={hasStrikethrough && styles.struck}
             >

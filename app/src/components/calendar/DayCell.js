@@ -17,7 +17,7 @@ export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
   const mark = (!isOutOfBounds && DAY_MARKS[getMark?.(date)]) || {};
   const isRangeEnd = date === range.from || date === range.to;
   const isInRange = range.from < range.to && date >= range.from && date <= range.to;
-  const { ink, ground } = getDayColours(mark, { isRangeEnd, isInRange });
+  const { foreground, background } = getDayColours(mark, { isRangeEnd, isInRange });
   const isSelected = (isRangeEnd || isInRange) && !mark.isLocked;
   const label = [formatFullDate(date), mark.label?.toLowerCase(), isSelected && 'selected']
     .filter(Boolean)
@@ -35,10 +35,10 @@ export function DayCell({ date, min, max, range = {}, getMark, onPressDay }) {
           style={[styles.band, date === range.from && styles.bandStart, date === range.to && styles.bandEnd]}
         />
       )}
-      <View style={[layout.centre, styles.disc, { backgroundColor: ground }]}>
+      <View style={[layout.centre, styles.disc, { backgroundColor: background }]}>
         <Text
           variant={isRangeEnd ? 'strong' : 'body'}
-          colour={ink}
+          colour={foreground}
           maxFontSizeMultiplier={1.3}
           style={mark.hasStrikethrough && styles.struck}
         >

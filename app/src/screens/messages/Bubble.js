@@ -8,9 +8,9 @@ import { BubblePhoto } from './BubblePhoto';
 import { SendFailure } from './SendFailure';
 
 const PALETTES = {
-  own: { ground: colours.primary, ink: colours.onDark, statusInk: colours.onDark },
-  received: { ground: colours.card, ink: colours.text, statusInk: colours.quiet },
-  failed: { ground: tones.bad.ground, ink: colours.text, statusInk: tones.bad.ink },
+  own: { background: colours.primary, foreground: colours.onDark, statusColour: colours.onDark },
+  received: { background: colours.card, foreground: colours.text, statusColour: colours.quiet },
+  failed: { background: tones.bad.background, foreground: colours.text, statusColour: tones.bad.foreground },
 };
 
 /** Returns the visible `text` and `icon` of a bubble's status, its accessibility `label`, and the `palette`. */
@@ -27,22 +27,22 @@ export const Bubble = memo(function Bubble({ message, other, onOpenPhoto }) {
   const { body, photo, senderId, outboxItem } = message;
   const isOwn = senderId !== other.id;
   const { text, label = text, icon, palette = 'own' } = getStatus(message, other);
-  const { ground, ink, statusInk } = PALETTES[palette];
+  const { background, foreground, statusColour } = PALETTES[palette];
 
   return (
     <View role="article">
-      <View style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor: ground }]}>
+      <View style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor: background }]}>
         {(photo || outboxItem?.hasPhoto) && <BubblePhoto message={message} onOpen={onOpenPhoto} />}
         {body !== '' && (
-          <Text selectable colour={ink} style={styles.body}>
+          <Text selectable colour={foreground} style={styles.body}>
             {body}
           </Text>
         )}
         <View accessible role="img" aria-label={label} style={styles.status}>
-          <Text variant="caption" colour={statusInk}>
+          <Text variant="caption" colour={statusColour}>
             {text}
           </Text>
-          {icon && <Icon name={icon} size={15} colour={statusInk} />}
+          {icon && <Icon name={icon} size={15} colour={statusColour} />}
         </View>
       </View>
       {outboxItem?.failure && <SendFailure outboxItem={outboxItem} />}

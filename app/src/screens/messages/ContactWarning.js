@@ -17,7 +17,7 @@ export function ContactWarning({ onConfirm }) {
         {WARNING_TEXT}
       </Strip>
       <Tappable onPress={onConfirm} style={styles.action}>
-        <Text variant="label" colour={tones.warning.ink}>
+        <Text variant="label" colour={tones.warning.foreground}>
           Send anyway
         </Text>
       </Tappable>
@@ -26,7 +26,7 @@ export function ContactWarning({ onConfirm }) {
 }
 
 const styles = StyleSheet.create({
-  warning: { borderRadius: radii.control, backgroundColor: tones.warning.ground },
+  warning: { borderRadius: radii.control, backgroundColor: tones.warning.background },
   action: {
     alignSelf: 'flex-end',
     justifyContent: 'center',

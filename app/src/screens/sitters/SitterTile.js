@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.s,
     borderRadius: radii.control,
-    backgroundColor: tones.over.ground,
+    backgroundColor: tones.over.background,
   },
 });

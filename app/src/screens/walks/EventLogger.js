@@ -18,7 +18,7 @@ import { EVENT_APPEARANCE, countEvents } from './walkEvents';
 
 function LogButton({ kind, count, onPress }) {
   const { label, icon, tone } = EVENT_APPEARANCE[kind];
-  const { ink: colour, ground: backgroundColor } = tones[tone];
+  const { foreground: colour, background: backgroundColor } = tones[tone];
   return (
     <Tappable
       aria-label={`${label}, ${count} logged`}

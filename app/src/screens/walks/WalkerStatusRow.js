@@ -15,12 +15,12 @@ function SignalAge({ walk }) {
   const ageMs = now - (lastPoint?.at ?? walk.lastSignalAt);
   if (ageMs < STALE_AFTER_MS)
     return (
-      <IconText icon="circle-medium" iconColour={tones.good.ink}>
+      <IconText icon="circle-medium" iconColour={tones.good.foreground}>
         Live · updated {formatAge(ageMs)}
       </IconText>
     );
   return (
-    <IconText icon="signal-off" iconColour={tones.warning.ink}>
+    <IconText icon="signal-off" iconColour={tones.warning.foreground}>
       Last {lastPoint ? 'position' : 'update'} {formatAge(ageMs)}
     </IconText>
   );
