@@ -186,3 +186,10 @@ test('a Start that is tapped after an agent completed the walk is refused', asyn
   backend.clock.set(atMinute(130));
   assert.equal((await sendWalkEvent('start')).status, 409);
 });
+
+test('no notice of a swapped-out walker links to the booking', async () => {
+  const { walker, walk } = await createSettledSwap('open');
+  const { items } = await walker.ok.get('/notices');
+  assert.ok(items.some(({ kind }) => kind === 'confirmed'));
+  assert.ok(items.every(({ link }) => !link.path.includes(walk.id)));
+});

@@ -5,7 +5,7 @@ import { providerEarnings } from '@maplehound/rules/prices';
 import { SERVICES, STATUSES, bookingPeriod, cardName } from '@maplehound/rules/words';
 import { localStamp } from '../core/zones.js';
 
-const JOBS_LINK = { label: 'View your jobs', path: '/jobs' };
+export const JOBS_LINK = { label: 'View your jobs', path: '/jobs' };
 const HOLD_RELEASED_TEXT = 'We’re releasing the hold on your card, and you haven’t been charged.';
 
 export const periodOf = ({ serviceType, startAt, endAt, timeZone }) =>

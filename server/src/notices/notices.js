@@ -1,5 +1,6 @@
 import { EVENTS } from '@maplehound/rules/events';
 import { publicName } from '@maplehound/rules/names';
+import { JOBS_LINK } from '../bookings/noticeKinds.js';
 import { publish } from '../core/live.js';
 import { NOTICE_KINDS } from './kinds.js';
 
@@ -12,5 +13,9 @@ export async function addNotice(tx, userId, kind, { bookingId, personId, details
   await publish(tx, EVENTS.noticeNew, [userId], { id, kind });
 }
 
-export const renderNotice = ({ userId, kind, details }, { booking, personName }) =>
-  NOTICE_KINDS[kind]({ userId, details, booking, person: publicName(personName) });
+export function renderNotice({ userId, kind, details }, { booking, personName }) {
+  const notice = NOTICE_KINDS[kind]({ userId, details, booking, person: publicName(personName) });
+  // A swapped-out walker can no longer open the booking that their earlier notices link to.
+  const isSwappedOut = booking && ![booking.ownerId, booking.providerId].includes(userId);
+  return isSwappedOut && notice.link.path.includes(booking.id) ? { ...notice, link: JOBS_LINK } : notice;
+}
