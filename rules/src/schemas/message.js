@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { id, text, typedString } from './fields.js';
+import { id, text } from './fields.js';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 /** The maximum of a PostgreSQL integer. */
@@ -22,5 +22,4 @@ export const messageSendSchema = yup.object({
 /** Marks the received messages up to and including `sequence` as read. */
 export const messageReadSchema = yup.object({ ...participantFields, sequence: sequenceField.required() });
 
-export const conversationListSchema = yup.object({ cursor: typedString() });
 export const messageListSchema = yup.object({ cursor: sequenceField });

@@ -51,5 +51,3 @@ export const searchQuerySchema = searchFilterSchema.shape({
   sort: typedString().oneOf(['distance', 'rating']).default('distance'),
   cursor: typedString(),
 });
-
-export const reviewListSchema = yup.object({ cursor: typedString() });

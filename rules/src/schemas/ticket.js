@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { choice, id, text, typedString } from './fields.js';
+import { choice, id, text } from './fields.js';
 
 const MAX_MESSAGE_LENGTH = 2000;
 
@@ -16,8 +16,6 @@ export const ticketSchema = yup.object({
       then: (schema) => schema.required('Tell us what you need help with.'),
     }),
 });
-
-export const ticketListSchema = yup.object({ cursor: typedString() });
 
 export const ticketBookingsSchema = yup.object({ bookingId: id() });
 

@@ -1,10 +1,6 @@
 import { EVENTS } from '@maplehound/rules/events';
-import {
-  conversationListSchema,
-  messageListSchema,
-  messageReadSchema,
-  messageSendSchema,
-} from '@maplehound/rules/schemas/message';
+import { messageListSchema, messageReadSchema, messageSendSchema } from '@maplehound/rules/schemas/message';
+import { cursorQuerySchema } from '../core/paging.js';
 import { markMessagesRead } from './readReceipts.js';
 import { sendMessage } from './sending.js';
 import {
@@ -18,7 +14,7 @@ import {
 export const messageRoutes = {
   'GET /conversations': {
     access: 'user',
-    input: conversationListSchema,
+    input: cursorQuerySchema,
     run: (ctx, { user, input }) => listConversations(ctx, user.id, input),
   },
   'GET /conversations/unread-count': {

@@ -1,5 +1,5 @@
-import { bookingListSchema } from '@maplehound/rules/schemas/booking';
 import { notFound } from '../core/errors.js';
+import { cursorQuerySchema } from '../core/paging.js';
 import { createBankSetupLink, showBankAccount } from './bankAccounts.js';
 import { cardSetupLink, findCard, listCards, removeCard } from './cards.js';
 import { listPayouts } from './payoutViews.js';
@@ -19,7 +19,7 @@ export const paymentRoutes = {
   },
   'GET /payouts': {
     access: 'provider',
-    input: bookingListSchema.pick(['cursor']),
+    input: cursorQuerySchema,
     run: (ctx, { user, input }) => listPayouts(ctx, user.id, input),
   },
   'GET /payouts/bank': { access: 'provider', run: (ctx, { user }) => showBankAccount(ctx, user.id) },

@@ -22,9 +22,6 @@ export const openDraftProfile = (tx, userId) =>
 export const lockProvider = (tx, userId) =>
   tx.db('providerProfiles').where({ userId }).forNoKeyUpdate().first();
 
-export const rememberPayoutAccount = (ctx, userId, payoutAccountId) =>
-  ctx.db('providerProfiles').where({ userId }).update({ payoutAccountId });
-
 export async function requireApprovedProvider(ctx, id) {
   const provider = await findProvider(ctx, id);
   if (provider?.approvalStatus !== 'approved') throw notFound('sitter');

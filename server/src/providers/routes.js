@@ -1,4 +1,5 @@
-import { reviewListSchema, searchQuerySchema } from '@maplehound/rules/schemas/search';
+import { searchQuerySchema } from '@maplehound/rules/schemas/search';
+import { cursorQuerySchema } from '../core/paging.js';
 import { showProvider } from './profiles.js';
 import { listProviderReviews } from './reviewList.js';
 import { listMapPins, searchProviders } from './search.js';
@@ -17,7 +18,7 @@ export const providerRoutes = {
   'GET /providers/:id': { access: 'user', run: (ctx, { params }) => showProvider(ctx, params.id) },
   'GET /providers/:id/reviews': {
     access: 'user',
-    input: reviewListSchema,
+    input: cursorQuerySchema,
     run: (ctx, { params, input }) => listProviderReviews(ctx, params.id, input.cursor),
   },
 };

@@ -4,11 +4,10 @@ import { UUID_PATTERN } from '@maplehound/rules/schemas/fields';
 import { LARGE_DOG_KG, MAX_MAP_PINS, MAX_RATE_FILTER_CENTS } from '@maplehound/rules/schemas/search';
 import { daysBetween, lastBookableDate } from '@maplehound/rules/time';
 import { invalid } from '../core/errors.js';
-import { badCursor, toPage } from '../core/paging.js';
+import { NIL_UUID, badCursor, toPage } from '../core/paging.js';
 import { localDate } from '../core/zones.js';
 import { selectPageByDistance, selectPageByRating, selectPins } from './searchQueries.js';
 
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const CURSOR_PATTERN = /^([a-z]+)_(\d{1,6}(?:\.\d{1,24})?(?:e-\d\d?)?)_(\d{1,9})_(.+)$/;
 
 /** `initialValue` sorts before every row. */

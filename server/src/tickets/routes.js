@@ -1,4 +1,5 @@
-import { ticketBookingsSchema, ticketListSchema, ticketSchema } from '@maplehound/rules/schemas/ticket';
+import { ticketBookingsSchema, ticketSchema } from '@maplehound/rules/schemas/ticket';
+import { cursorQuerySchema } from '../core/paging.js';
 import { listBookingChoices } from './bookingChoices.js';
 import { raiseEmergency } from './emergencies.js';
 import { createTicket, listTickets } from './tickets.js';
@@ -6,7 +7,7 @@ import { createTicket, listTickets } from './tickets.js';
 export const ticketRoutes = {
   'GET /tickets': {
     access: 'user',
-    input: ticketListSchema,
+    input: cursorQuerySchema,
     run: (ctx, { user, input }) => listTickets(ctx, user.id, input),
   },
   'GET /tickets/bookings': {
