@@ -5,15 +5,15 @@ import { SITTER } from './standIns/sitters';
 import { createDevice } from './support/device';
 import { advanceTimers, fillField, pressControl, renderApp } from './support/renderApp';
 
-async function renderReviewStep() {
-  const device = await renderApp(`/sitters/${SITTER.id}/request`);
+async function renderReviewStep(device = createDevice()) {
+  await renderApp(`/sitters/${SITTER.id}/request`, device);
   await pressControl('Continue');
   await pressControl(/^June 1, 2027/);
   await pressControl(/^June 4, 2027/);
   await pressControl('Continue');
   await screen.findByRole('checkbox', { checked: true });
   await pressControl('Continue');
-  await screen.findByText('Visa ending 4242');
+  await screen.findByText('Service fee');
   return device;
 }
 
@@ -35,6 +35,18 @@ test('an account with no role opens the account setup', async () => {
 test('the review step shows the server’s total', async () => {
   await renderReviewStep();
   expect(screen.getByLabelText('Total, $186.45')).toBeOnTheScreen();
+});
+
+test('with no processor, the review step says so and disables the request', async () => {
+  const device = createDevice();
+  const refusal = { code: 'payments_unavailable', message: 'Payments aren’t set up.' };
+  // Enough failures for the query's retries too.
+  for (let count = 0; count < 10; count += 1) device.api.failNext('GET /cards', 503, refusal);
+  await renderReviewStep(device);
+  await advanceTimers(10_000);
+
+  expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Request and hold/ })).toBeDisabled();
 });
 
 test('a retry after a failed hold uses a new booking id', async () => {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useCreateBooking, useFetchQuote } from '../../hooks/bookings';
+import { useCards } from '../../hooks/cards';
 import { useUnsavedChangesGuard } from '../../hooks/forms';
 import { ReviewStep } from './ReviewStep';
 
@@ -14,6 +15,7 @@ export function useCheckout({ kind, form, sitter }) {
   const navigation = useNavigation();
   const fetchQuote = useFetchQuote(kind);
   const createBooking = useCreateBooking(kind);
+  const cardsQuery = useCards();
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
   const [quote, setQuote] = useState(null);
   // The idempotency key. It is reused on retries, so that a lost response cannot cause a second hold.
@@ -46,6 +48,8 @@ export function useCheckout({ kind, form, sitter }) {
     fields: ['cardId'],
     content: quote && <ReviewStep form={form} quote={quote} sitter={sitter} />,
     buttonLabel: quote && `Request and hold ${formatMoney(quote.price.totalCents)}`,
+    // Until the cards load, there is no card field to show a validation error on.
+    isDisabled: !cardsQuery.data,
     onNext: submitRequest,
   };
   return { loadQuote, reviewStep };
