@@ -6,7 +6,6 @@ import { createSecrets } from './core/secrets.js';
 import { createSockets } from './core/sockets.js';
 import { createSweeper } from './core/sweeper.js';
 import { createHttpApp } from './createHttpApp.js';
-import { createPhotoLinkCache } from './providers/photoLinkCache.js';
 import { openSearchDatabase } from './providers/searchQueries.js';
 import { clientEvents, relays, sweeps } from './subjects.js';
 
@@ -28,7 +27,7 @@ export function createServer({ settings, db, log, clock, processor, rateLimits }
     secrets,
     spend,
     mailer: createMailer(settings),
-    getCachedPhotoLinks: createPhotoLinkCache(),
+    photoLinkCache: new Map(),
   };
 
   const httpServer = http.createServer(createHttpApp(ctx));

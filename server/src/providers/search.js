@@ -6,6 +6,7 @@ import { daysBetween, lastBookableDate } from '@maplehound/rules/time';
 import { invalid } from '../core/errors.js';
 import { NIL_UUID, badCursor, toPage } from '../core/paging.js';
 import { localDate } from '../core/zones.js';
+import { photoLinks } from '../photos/links.js';
 import { selectPageByDistance, selectPageByRating, selectPins } from './searchQueries.js';
 
 const CURSOR_PATTERN = /^([a-z]+)_(\d{1,6}(?:\.\d{1,24})?(?:e-\d\d?)?)_(\d{1,9})_(.+)$/;
@@ -60,8 +61,8 @@ function presentResult(ctx, row) {
   return {
     id: row.id,
     name: publicName(row.displayName),
-    photo: ctx.getCachedPhotoLinks(ctx, row.photoId),
-    cover: ctx.getCachedPhotoLinks(ctx, row.coverId),
+    photo: photoLinks(ctx, row.photoId),
+    cover: photoLinks(ctx, row.coverId),
     homeType: row.homeType,
     hasYard: row.hasYard,
     otherPets: row.otherPets,
