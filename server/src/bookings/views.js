@@ -12,7 +12,8 @@ import { providerEarnings } from '@maplehound/rules/prices';
 import { cancellationTerms, fullRefundEnds } from '@maplehound/rules/refunds';
 import { presentPerson } from '../accounts/users.js';
 import { prepared } from '../core/database.js';
-import { PAGE_LIMIT, readTimeCursor, timeCursor, toPage } from '../core/paging.js';
+import { PAGE_LIMIT_SQL } from '../core/listSql.js';
+import { readTimeCursor, timeCursor, toPage } from '../core/paging.js';
 import { localStamp } from '../core/zones.js';
 import { photoLinks } from '../photos/links.js';
 import { knownProviderId, requireSide } from './records.js';
@@ -40,7 +41,7 @@ function prepareListQuery({ side, otherSide, isPast }) {
       ${side === 'provider' ? "and (b.service_type <> 'walk' or b.confirmed_at is not null)" : ''}
       and (b.start_at, b.id) ${beyond} (:afterAt, :afterId)
     order by b.start_at ${direction}, b.id ${direction}
-    limit ${PAGE_LIMIT}`);
+    ${PAGE_LIMIT_SQL}`);
 }
 
 const prepareListQueries = (side, otherSide) => ({

@@ -1,7 +1,8 @@
 // Payouts as their provider sees them. Nothing here calls the processor.
 import { publicName } from '@maplehound/rules/names';
 import { prepared } from '../core/database.js';
-import { PAGE_LIMIT, readTimeCursor, timeCursor, toPage } from '../core/paging.js';
+import { PAGE_LIMIT_SQL } from '../core/listSql.js';
+import { readTimeCursor, timeCursor, toPage } from '../core/paging.js';
 import { localStamp } from '../core/zones.js';
 
 // The bookings' own payouts, and those that an agent sent for a released walk run.
@@ -38,7 +39,7 @@ const selectPayouts = prepared(`
   from ${PROVIDER_PAYOUTS} p join bookings b on b.id = p.booking_id
   where p.provider_id = :providerId and (p.earned_at, p.id) < (:afterAt, :afterId)
   order by p.earned_at desc, p.id desc
-  limit ${PAGE_LIMIT}`);
+  ${PAGE_LIMIT_SQL}`);
 
 const presentPayout = ({ ownerName, failureReason, earnedAt, dueAt, paidAt, timeZone, ...payout }) => ({
   ...payout,

@@ -1,6 +1,7 @@
 import { presentPerson } from '../accounts/users.js';
 import { prepared } from '../core/database.js';
-import { PAGE_LIMIT, readTimeCursor, timeCursor, toPage } from '../core/paging.js';
+import { PAGE_LIMIT_SQL } from '../core/listSql.js';
+import { readTimeCursor, timeCursor, toPage } from '../core/paging.js';
 import { localStamp } from '../core/zones.js';
 import { requireApprovedProvider } from './profiles.js';
 
@@ -11,7 +12,7 @@ const selectReviews = prepared(`
     join bookings b on b.id = r.booking_id
     left join users u on u.id = r.author_id and u.deleted_at is null
   where r.provider_id = :providerId and (r.created_at, r.id) < (:afterAt, :afterId)
-  order by r.created_at desc, r.id desc limit ${PAGE_LIMIT}`);
+  order by r.created_at desc, r.id desc ${PAGE_LIMIT_SQL}`);
 
 function presentReview(ctx, { id, rating, text, serviceType, createdAt, timeZone, displayName, photoId }) {
   // Every signed-in user can read a review, so the author's id is omitted.

@@ -1,14 +1,15 @@
 import { findBooking, requireSide } from '../bookings/records.js';
 import { prepared } from '../core/database.js';
 import { conflict, notFound } from '../core/errors.js';
-import { PAGE_LIMIT, readTimeCursor, timeCursor, toPage } from '../core/paging.js';
+import { PAGE_LIMIT_SQL } from '../core/listSql.js';
+import { readTimeCursor, timeCursor, toPage } from '../core/paging.js';
 import { addNotice } from '../notices/notices.js';
 
 const selectTickets = prepared(`
   select id, booking_id, priority, body, status, answer, created_at, resolved_at from tickets
   where user_id = :userId and (created_at, id) < (:afterAt, :afterId)
   order by created_at desc, id desc
-  limit ${PAGE_LIMIT}`);
+  ${PAGE_LIMIT_SQL}`);
 
 export const presentTicket = ({ id, bookingId, priority, body, status, answer, createdAt, resolvedAt }) => ({
   id,
