@@ -9,7 +9,7 @@ import { createStandInProcessor } from './standIns/processor/processor.js';
 import { startSite } from './standIns/site.js';
 import { tilePages } from './standIns/tiles.js';
 
-const DEV_SETTINGS = {
+export const DEV_SETTINGS = {
   secretKey: 'for development only, and protecting nothing',
   mailFrom: 'hello@maplehound.example',
   onCallEmail: 'on-call@maplehound.example',
