@@ -15,7 +15,7 @@ export const up = (knex) =>
       check ((email is null) = (deleted_at is not null)),
       check (roles = '{}' or num_nulls(display_name, phone, city, postal_code) = 0)
     );
-    create index on users (city);
+    create index on users (city, id);
 
     create table photos (
       id uuid primary key,

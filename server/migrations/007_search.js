@@ -19,7 +19,7 @@ export const up = (knex) =>
     create index search_by_rating on provider_profiles (
       coalesce(rating, 0), review_count, user_id,
       (shown_point -> 1), (shown_point -> 3), has_yard, other_pets, max_dog_weight_kg
-    ) where approval_status = 'approved';
+    ) include (rating) where approval_status = 'approved';
 
     create index search_offers on service_offers (provider_id, type, rate_cents) where active;
   `);

@@ -1,4 +1,7 @@
-// Each condition matches an index in 010_care_tool.js.
+// Each search condition matches an index in 010_care_tool.js.
+import { PAGE_LIMIT } from '../core/paging.js';
+
+const BOOKING_ORDER_SQL = 'b.active desc, b.start_at desc, b.id desc';
 const UUID_IN_TEXT = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 const MIN_PHONE_DIGITS = 4;
 
@@ -30,8 +33,21 @@ export const queryBookings = (ctx) =>
     .db('bookings as b')
     .leftJoin('users as owner', 'owner.id', 'b.ownerId')
     .leftJoin('users as provider', 'provider.id', 'b.providerId')
-    .orderByRaw('b.active desc, b.start_at desc, b.id desc')
+    .orderByRaw(BOOKING_ORDER_SQL)
     .select('b.*', 'owner.displayName as ownerName', 'provider.displayName as providerName');
+
+/** Like `queryBookings`, for `userId` in either role. It reads only the rows that can be on pages 1 to `lastPage`. */
+export function queryUserBookings(ctx, userId, lastPage) {
+  const buildIdsSql = (side) =>
+    `(select id from bookings b where ${side}_id = :userId order by ${BOOKING_ORDER_SQL} limit (select cast(:rowCount as int)))`;
+  return queryBookings(ctx).whereRaw(
+    `b.id = any(array(${buildIdsSql('owner')} union all ${buildIdsSql('provider')}))`,
+    {
+      userId,
+      rowCount: lastPage * PAGE_LIMIT,
+    },
+  );
+}
 
 /** Finds bookings by id, or by the 12 hexadecimal digits that end an insurance reference. */
 export async function searchBookings(ctx, text) {

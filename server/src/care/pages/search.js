@@ -4,7 +4,7 @@ import { findUser } from '../../accounts/users.js';
 import { notFound } from '../../core/errors.js';
 import { findProvider } from '../../providers/profiles.js';
 import { createListSchema, pageNumber, readPage } from '../paging.js';
-import { queryBookings, searchBookings, searchPeople } from '../search.js';
+import { queryUserBookings, searchBookings, searchPeople } from '../search.js';
 import { bookingPages } from './bookings.js';
 import { queryTickets } from './tickets.js';
 
@@ -12,7 +12,7 @@ const PERSON_LISTS = {
   bookings: {
     label: 'Bookings',
     empty: 'They have no bookings, as an owner or as a provider.',
-    query: (ctx, userId) => queryBookings(ctx).where('b.ownerId', userId).orWhere('b.providerId', userId),
+    query: queryUserBookings,
   },
   tickets: {
     label: 'Tickets',
@@ -32,7 +32,7 @@ async function loadPersonPage(ctx, { params, input }) {
     dogs: await ctx.db('dogs').where({ ownerId: person.id }).orderBy('name'),
     lists: PERSON_LISTS,
     list: input.list,
-    page: await readPage(PERSON_LISTS[input.list].query(ctx, person.id), input.page),
+    page: await readPage(PERSON_LISTS[input.list].query(ctx, person.id, input.page), input.page),
   };
 }
 
