@@ -3,10 +3,11 @@ import { use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../styles/layout';
-import { colours, space } from '../styles/theme';
+import { colours } from '../styles/theme';
 import { OfflineStrip } from './OfflineStrip';
 import { QueryState } from './QueryState';
 import { refreshControl } from './refreshControl';
+import { ScreenFooter } from './ScreenFooter';
 import { TopBar } from './TopBar';
 
 /**
@@ -62,9 +63,9 @@ export function Screen({
         )}
       </View>
       {footer && (
-        <View style={[styles.bottom, { paddingBottom: bottomInset }]}>
-          <View style={[layout.column, styles.footer]}>{footer}</View>
-        </View>
+        <ScreenFooter isTab={isTab} bottomInset={bottomInset}>
+          {footer}
+        </ScreenFooter>
       )}
     </KeyboardAvoidingView>
   );
@@ -73,6 +74,4 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.page },
   top: { backgroundColor: colours.card, borderBottomWidth: 1, borderColor: colours.divider },
-  bottom: { backgroundColor: colours.card, borderTopWidth: 1, borderColor: colours.divider },
-  footer: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
 });
