@@ -68,6 +68,8 @@ backend.server.startSweeping();
 const expo = spawnExpo(['start', phone ? '--lan' : '--localhost', '--port', String(appPort)], {
   PUBLIC_URL: backend.apiUrl,
   STAND_IN_URL: backend.standInUrl,
+  // Otherwise the first calendar and the first map each wait for a bundle of their own.
+  EXPO_NO_METRO_LAZY: '1',
 });
 process.on('SIGINT', () => expo.kill()).on('SIGTERM', () => expo.kill());
 
