@@ -11,7 +11,7 @@ async function openThreadAtFirstMessage({ backend, openApp }) {
   const chat = await createChat(backend);
   await insertMessageHistory(backend, chat.participants, 50);
   const page = await openApp(chat.owner, chat.appPath);
-  await page.getByText('Message 50').hover();
+  await page.getByRole('article').getByText('Message 50').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
     await expect(page.getByText('Message 1', { exact: true })).toBeInViewport({ timeout: 300 });
@@ -112,7 +112,7 @@ test('a message that arrives while older pages are on screen stays unread', asyn
   expect(await getUnreadCount(owner)).toBe(1);
 
   await pressButton(page, 'Go to the latest message');
-  await expect(page.getByText('Newest')).toBeInViewport();
+  await expect(page.getByRole('article').getByText('Newest')).toBeInViewport();
   await expect.poll(() => getUnreadCount(owner)).toBe(0);
 });
 

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../hooks/device';
@@ -18,6 +19,9 @@ export function Sheet({ title, onClose, footer, floating, children }) {
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+  // A link or the browser's Back button can change the screen beneath the modal.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   return (
     <Modal
       transparent

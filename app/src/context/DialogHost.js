@@ -5,7 +5,7 @@ const DialogContext = createContext(null);
 
 /**
  * Returns `showDialog({ title, body, confirmLabel, cancelLabel?, danger?, onConfirm })`. The dialog is locked
- * while `onConfirm` is pending, and shows the error if it rejects.
+ * while `onConfirm` is pending, and shows the error if it rejects. `showDialog(null)` closes it.
  */
 export const useShowDialog = () => use(DialogContext);
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet, View } from 'react-native';
+import { useShowDialog } from '../context/DialogHost';
 import { useRuntime } from '../context/runtime';
 import { useIsWide } from '../hooks/device';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
@@ -9,6 +10,7 @@ import { colours } from '../styles/theme';
 import { isWalkOpen } from '../tracking/tracker';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
+import { RoleGuard } from './RoleGuard';
 import { Sidebar } from './Sidebar';
 import { STACK_ROUTES } from './stackRoutes';
 
@@ -37,6 +39,7 @@ function Shell({ state, children }) {
 export function AppNavigator() {
   const { tracker, consumeLaunchUrl } = useRuntime();
   const navigationRef = useNavigationContainerRef();
+  const showDialog = useShowDialog();
 
   function reopenTrackedWalk() {
     const walk = tracker.trackedWalk.get();
@@ -52,13 +55,19 @@ export function AppNavigator() {
       documentTitle={DOCUMENT_TITLE}
       onReady={reopenTrackedWalk}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <Shell {...props} />}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        // A dialog must not outlive the screen that it asks about.
+        screenListeners={{ focus: () => showDialog(null) }}
+        layout={(props) => <Shell {...props} />}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
-        {Object.entries(STACK_ROUTES).map(([name, { component }]) => (
+        {Object.entries(STACK_ROUTES).map(([name, { component, role }]) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
+            layout={({ children }) => <RoleGuard role={role}>{children}</RoleGuard>}
             getId={({ params }) => params?.id ?? params?.bookingId}
           />
         ))}

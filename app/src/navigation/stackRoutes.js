@@ -10,7 +10,11 @@ import { SITTER_ROUTES } from '../screens/sitters/routes';
 import { SUPPORT_ROUTES } from '../screens/support/routes';
 import { WALK_ROUTES } from '../screens/walks/routes';
 
-/** The screens that open above the tabs. Maps each route name to `{ path, component }`. */
+/**
+ * The screens that open above the tabs. Maps each route name to `{ path, component, parentTab?, role? }`.
+ * `parentTab` is the tab beneath the screen when a link opens it, by default Home. `role` is the role that the
+ * account must have.
+ */
 export const STACK_ROUTES = {
   ...APPLICATION_ROUTES,
   ...BOOKING_ROUTES,

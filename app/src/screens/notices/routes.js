@@ -1,5 +1,5 @@
 import { NoticesScreen } from './NoticesScreen';
 
 export const NOTICE_ROUTES = {
-  Notices: { path: 'notices', component: NoticesScreen },
+  Notices: { path: 'notices', component: NoticesScreen, parentTab: 'More' },
 };

@@ -1,5 +1,5 @@
 import { PayoutsScreen } from './PayoutsScreen';
 
 export const PAYOUT_ROUTES = {
-  Payouts: { path: 'payouts', component: PayoutsScreen },
+  Payouts: { path: 'payouts', component: PayoutsScreen, role: 'provider' },
 };

@@ -1,5 +1,5 @@
 import { SitterProfileScreen } from './SitterProfileScreen';
 
 export const SITTER_ROUTES = {
-  Sitter: { path: 'sitters/:id', component: SitterProfileScreen },
+  Sitter: { path: 'sitters/:id', component: SitterProfileScreen, parentTab: 'Search' },
 };
