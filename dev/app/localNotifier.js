@@ -6,6 +6,7 @@ function formatMessage({ serviceType, status }) {
   const subject = serviceType === 'walk' ? 'walk' : `${serviceType} booking`;
   if (status === 'requested') return `You have a new ${serviceType} request.`;
   if (status === 'in_progress') return `Your ${subject} has started.`;
+  if (status === 'expired') return `Your ${serviceType} request has expired.`;
   return `Your ${subject} is ${STATUSES[status].label.toLowerCase()}.`;
 }
 
