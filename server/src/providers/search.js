@@ -2,7 +2,7 @@ import { MAX_MONTHS_AHEAD } from '@maplehound/rules/limits';
 import { publicName } from '@maplehound/rules/names';
 import { UUID_PATTERN } from '@maplehound/rules/schemas/fields';
 import { LARGE_DOG_KG, MAX_MAP_PINS, MAX_RATE_FILTER_CENTS } from '@maplehound/rules/schemas/search';
-import { daysBetween, lastBookableDate } from '@maplehound/rules/time';
+import { lastBookableDate } from '@maplehound/rules/time';
 import { invalid } from '../core/errors.js';
 import { NIL_UUID, badCursor, toPage } from '../core/paging.js';
 import { localDate } from '../core/zones.js';
@@ -46,7 +46,6 @@ function runSearchQuery(ctx, selectRows, { user, filters, keyset }) {
     serviceType: filters.serviceType,
     startDate: filters.startDate ?? null,
     endDate: filters.endDate ?? null,
-    dateCount: filters.startDate ? daysBetween(filters.startDate, filters.endDate) + 1 : 0,
     minRateCents: filters.minRateCents ?? 0,
     maxRateCents: filters.maxRateCents ?? MAX_RATE_FILTER_CENTS,
     minWeightKg: filters.acceptsLargeDogs ? LARGE_DOG_KG : 0,

@@ -35,14 +35,11 @@ const FROM_MATCHES = `
   where p.approval_status = 'approved' and p.user_id <> :userId and ${DISTANCE} <= area.radius_m
     and p.has_yard >= :hasYard and p.other_pets <= :allowsOtherPets and p.max_dog_weight_kg >= :minWeightKg
     and o.rate_cents between :minRateCents and :maxRateCents
-    and (:dateCount = 0 or (
-      :dateCount = (
-        select count(*) from availability a
-        where a.provider_id = o.provider_id and a.service_type = o.type and a.available
-          and a.date between :startDate and :endDate)
+    and (cast(:startDate as date) is null or (
+      o.open_dates @> (select daterange(:startDate, :endDate, '[]'))
       and not exists (
         select from bookings b
-        where b.provider_id = o.provider_id and b.active and b.service_type = o.type
+        where b.provider_id = o.provider_id and b.service_type = o.type
           and b.status = any('{${BLOCKING_STATUSES}}') and b.start_date <= :endDate and b.end_date >= :startDate
         offset 0)))`;
 
