@@ -38,10 +38,22 @@ export async function requestDemoWalk(backend, owner, windowStart, windowHours =
   });
 }
 
-/** Assigns `walkerId`, by default the top-ranked walker, as the demo agent. Resolves to that id. */
+// A walker with an unfinished walk from an earlier window is still ranked, but cannot start another.
+async function findIdleWalkerId(ctx, bookingId) {
+  const busyIds = await ctx
+    .db('bookings')
+    .where({ serviceType: 'walk', status: 'in_progress' })
+    .pluck('provider_id');
+  const walkers = await rankWalkers(ctx, await findBooking(ctx, bookingId));
+  const walker = walkers.find(({ id }) => !busyIds.includes(id));
+  if (!walker) throw new Error('No walker is free. Complete the unfinished walks in the care tool.');
+  return walker.id;
+}
+
+/** Assigns `walkerId`, by default the top-ranked idle walker, as the demo agent. Resolves to that id. */
 export async function matchWalker({ ctx }, bookingId, walkerId) {
   const agent = await findAgent(ctx, DEMO_EMAILS.agent);
-  walkerId ??= (await rankWalkers(ctx, await findBooking(ctx, bookingId)))[0].id;
+  walkerId ??= await findIdleWalkerId(ctx, bookingId);
   await inTransaction(ctx, (tx) => assignWalker(tx, agent.id, bookingId, { walkerId }));
   return walkerId;
 }
