@@ -32,7 +32,7 @@ function getRates(index) {
 
 function drawHomePhotos({ homeType, walks }, index) {
   const [exterior, livingRoom] = [drawExterior(index, homeType), drawLivingRoom(index)];
-  // The scripted walk uploads the last photo. Variant 0 has the coat of the demo owner's dog.
+  // The scripted walk uploads the third photo. Variant 0 has the coat of the demo owner's dog.
   const park = drawPark(walks ? 0 : index + 1);
   return homeType === 'apartment' ? [livingRoom, exterior, park] : [exterior, livingRoom, park];
 }

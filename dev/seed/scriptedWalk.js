@@ -13,6 +13,7 @@ import { positionOnLoop } from '../standIns/streetGrid.js';
 import { createBooking, createUserClient } from '../userClient.js';
 import { DEMO_EMAILS, DEMO_HOME } from './demoAccounts.js';
 
+const PARK_PHOTO_INDEX = 2;
 const POINT_COUNT = 128;
 const POINT_SPACING_M = 15;
 const EVENT_KINDS_BY_POINT_INDEX = { 9: 'pee', 24: 'pee', 36: 'poo', 48: 'photo', 92: 'pee' };
@@ -69,7 +70,7 @@ export async function startScriptedWalk(backend, bookingId, walkerId) {
   async function uploadParkPhoto() {
     const { photoIds } = await findProvider(backend.ctx, walkerId);
     const form = new FormData();
-    form.append('photo', new Blob([await readPhoto(backend.ctx, photoIds.at(-1), 'display')]));
+    form.append('photo', new Blob([await readPhoto(backend.ctx, photoIds[PARK_PHOTO_INDEX], 'display')]));
     return (await walker.ok.post('/photos', form)).id;
   }
 
