@@ -9,7 +9,7 @@ import { addWalker } from '../helpers/users.js';
 const backend = await startSharedBackend();
 const { processor } = backend;
 
-const atMinute = (minute) => WALK_WINDOW_START + minute * MINUTE;
+const getTimeAtMinute = (minute) => WALK_WINDOW_START + minute * MINUTE;
 const payWalker = (agent, walk, amountCents) => submitBookingForm(agent, walk, 'pay', { amountCents });
 const swapWalker = (agent, walk, from, to) =>
   agent.post(`/walks/${walk.id}/assign`, { replacesId: from.id, walkerId: to.id });
@@ -25,12 +25,12 @@ async function createDisputedWalk(
   interrupt = ({ owner, walk }) => owner.ok.post(`/bookings/${walk.id}/cancel`),
 ) {
   const fixture = await createMatchedWalk(backend);
-  backend.clock.set(atMinute(10));
+  backend.clock.set(getTimeAtMinute(10));
   await interrupt(fixture);
-  backend.clock.set(atMinute(30));
-  await fixture.sendWalkEvent('start', atMinute(0));
-  await fixture.sendWalkEvent('poo', atMinute(15));
-  await fixture.sendWalkEvent('end', atMinute(29));
+  backend.clock.set(getTimeAtMinute(30));
+  await fixture.sendWalkEvent('start', getTimeAtMinute(0));
+  await fixture.sendWalkEvent('poo', getTimeAtMinute(15));
+  await fixture.sendWalkEvent('end', getTimeAtMinute(29));
   return fixture;
 }
 
@@ -45,27 +45,27 @@ async function createSwappedWalk() {
 test('completing an overdue walk pays the walker', async () => {
   const { walker, agent, walk } = await createStartedWalk(backend);
   const bankId = await processor.addBank(walker.id);
-  await backend.sweepAt(atMinute(90));
+  await backend.sweepAt(getTimeAtMinute(90));
   await submitBookingForm(agent, walk, 'complete');
   assert.deepEqual(await sweepAndGetPayouts(bankId), [2500]);
 });
 
 test('a walk with no Start can be completed only after its window', async () => {
   const { owner, agent, walk } = await createMatchedWalk(backend);
-  backend.clock.set(atMinute(119));
+  backend.clock.set(getTimeAtMinute(119));
   assert.equal((await agent.post(`/bookings/${walk.id}/complete`, { reason: 'Dead phone' })).status, 409);
-  await backend.sweepAt(atMinute(120));
+  await backend.sweepAt(getTimeAtMinute(120));
   await submitBookingForm(agent, walk, 'complete');
   assert.equal(await getStatus(owner, walk), 'completed');
 });
 
 test('an offline record is kept when it arrives after an agent completed the walk', async () => {
   const { owner, agent, walk, sendWalkEvent } = await createMatchedWalk(backend);
-  await backend.sweepAt(atMinute(120));
+  await backend.sweepAt(getTimeAtMinute(120));
   await submitBookingForm(agent, walk, 'complete');
-  await sendWalkEvent('start', atMinute(0));
-  await sendWalkEvent('end', atMinute(30));
-  assert.equal((await owner.ok.get(`/walks/${walk.id}`)).endedAt, atMinute(30));
+  await sendWalkEvent('start', getTimeAtMinute(0));
+  await sendWalkEvent('end', getTimeAtMinute(30));
+  assert.equal((await owner.ok.get(`/walks/${walk.id}`)).endedAt, getTimeAtMinute(30));
 });
 
 test('a disputed walk’s page shows the kept record', async () => {
@@ -125,7 +125,7 @@ test('swapping the first walker back in completes the walk and pays them', async
 test('when two walkers did one walk, each can be paid', async () => {
   const { walker, substitute, agent, walk } = await createSwappedWalk();
   const bankIds = [await processor.addBank(walker.id), await processor.addBank(substitute.id)];
-  await backend.sweepAt(atMinute(120));
+  await backend.sweepAt(getTimeAtMinute(120));
   await submitBookingForm(agent, walk, 'complete');
   await payWalker(agent, walk, '25');
   for (const bankId of bankIds) assert.deepEqual(await sweepAndGetPayouts(bankId), [2500]);
@@ -160,7 +160,7 @@ test('a declined payment for a kept record is listed as failed until it is sent 
 async function createSettledSwap(bank) {
   const fixture = await createSwappedWalk();
   await processor.addBank(fixture.walker.id, bank);
-  await backend.sweepAt(atMinute(120));
+  await backend.sweepAt(getTimeAtMinute(120));
   await submitBookingForm(fixture.agent, fixture.walk, 'complete');
   await payWalker(fixture.agent, fixture.walk, '25');
   return fixture;
@@ -181,9 +181,9 @@ test('a payout has a booking id only for the walker who can open that booking', 
 
 test('a Start that is tapped after an agent completed the walk is refused', async () => {
   const { agent, walk, sendWalkEvent } = await createMatchedWalk(backend);
-  await backend.sweepAt(atMinute(120));
+  await backend.sweepAt(getTimeAtMinute(120));
   await submitBookingForm(agent, walk, 'complete');
-  backend.clock.set(atMinute(130));
+  backend.clock.set(getTimeAtMinute(130));
   assert.equal((await sendWalkEvent('start')).status, 409);
 });
 

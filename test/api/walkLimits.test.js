@@ -11,44 +11,44 @@ import { startSharedBackend } from '../helpers/sharedBackend.js';
 
 const backend = await startSharedBackend();
 
-const atMinute = (minute) => WALK_WINDOW_START + minute * MINUTE;
+const getTimeAtMinute = (minute) => WALK_WINDOW_START + minute * MINUTE;
 const sendPoints = ({ walker, walk }, points) =>
   walker.post('/events/walk.point', { bookingId: walk.id, points });
 
 /** The owner cancels and deletes their account at minute 10. The clock is left at minute 30. */
 async function createWalkOfDeletedOwner() {
   const fixture = await createMatchedWalk(backend);
-  backend.clock.set(atMinute(10));
+  backend.clock.set(getTimeAtMinute(10));
   await fixture.owner.ok.post(`/bookings/${fixture.walk.id}/cancel`);
   await fixture.owner.ok.delete('/me');
-  backend.clock.set(atMinute(30));
+  backend.clock.set(getTimeAtMinute(30));
   return fixture;
 }
 
 test('an offline record stores no coordinates after its owner has deleted their account', async () => {
   const fixture = await createWalkOfDeletedOwner();
   const position = { lat: 43.651111, lng: -79.4 };
-  await fixture.sendWalkEvent('start', atMinute(0), position);
-  await sendPoints(fixture, [{ at: atMinute(1), ...position }]);
-  await fixture.sendWalkEvent('pee', atMinute(2), position);
-  await fixture.sendWalkEvent('end', atMinute(29), position);
+  await fixture.sendWalkEvent('start', getTimeAtMinute(0), position);
+  await sendPoints(fixture, [{ at: getTimeAtMinute(1), ...position }]);
+  await fixture.sendWalkEvent('pee', getTimeAtMinute(2), position);
+  await fixture.sendWalkEvent('end', getTimeAtMinute(29), position);
   assert.deepEqual(await findTablesContaining(backend.db, String(position.lat)), []);
 });
 
 test('an offline record keeps its times and kinds after its owner has deleted their account', async () => {
   const { walker, walk, sendWalkEvent } = await createWalkOfDeletedOwner();
   const kinds = ['start', 'pee', 'end'];
-  for (const [minute, kind] of kinds.entries()) await sendWalkEvent(kind, atMinute(minute));
+  for (const [minute, kind] of kinds.entries()) await sendWalkEvent(kind, getTimeAtMinute(minute));
   const { events } = await walker.ok.get(`/walks/${walk.id}`);
   assert.deepEqual(
     events.map(({ kind, at }) => [kind, at]),
-    kinds.map((kind, minute) => [kind, atMinute(minute)]),
+    kinds.map((kind, minute) => [kind, getTimeAtMinute(minute)]),
   );
 });
 
 test('points that arrive during an erasure are not stored', async () => {
   const fixture = await createStartedWalk(backend);
-  const point = { at: atMinute(0), lat: 43.652222, lng: -79.4 };
+  const point = { at: getTimeAtMinute(0), lat: 43.652222, lng: -79.4 };
   await overlapWithTransaction(
     backend,
     (tx) => eraseUserRoutes(tx, fixture.owner.id),
@@ -61,7 +61,7 @@ test('a walk refuses points past its limit, and can still be ended', async () =>
   const fixture = await createStartedWalk(backend);
   const buildBatch = (offset) =>
     Array.from({ length: MAX_BATCH_ITEMS }, (_, index) => ({
-      at: atMinute(0) + offset + index,
+      at: getTimeAtMinute(0) + offset + index,
       lat: 43,
       lng: -79,
     }));

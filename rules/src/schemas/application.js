@@ -23,7 +23,7 @@ export const getPositionError = (position, city) =>
     ? `That spot is more than ${MAX_CITY_DISTANCE_KM} km from ${city.city}. Set it again, or change your city.`
     : null;
 
-const photoList = () =>
+const createPhotoListSchema = () =>
   yup
     .array(yup.object({ id: id().required() }).required())
     .max(MAX_LISTING_PHOTOS, `You can have up to ${MAX_LISTING_PHOTOS} photos.`)
@@ -33,18 +33,20 @@ const photoList = () =>
       (photos) => !photos || new Set(photos.map((photo) => photo?.id)).size === photos.length,
     );
 
-const position = () =>
+const createPositionSchema = () =>
   yup.object({ lat: latitude().required(), lng: longitude().required() }).nullable().default(null);
 
 const offerSchema = yup.object({ active: yup.boolean().default(false) });
 
 // The form hides the rates of an inactive offer, so they are not validated.
-const whenActive = (schema) =>
+const requireWhenActive = (schema) =>
   yup.mixed().when('active', ([active]) => (active ? schema : yup.mixed().nullable().strip()));
 
 const stayOfferSchema = offerSchema.shape({
-  rateCents: whenActive(cents({ min: MIN_RATE_CENTS, max: MAX_RATE_CENTS }).required('Enter your rate.')),
-  extraDogRateCents: whenActive(cents({ max: MAX_RATE_CENTS }).default(0)),
+  rateCents: requireWhenActive(
+    cents({ min: MIN_RATE_CENTS, max: MAX_RATE_CENTS }).required('Enter your rate.'),
+  ),
+  extraDogRateCents: requireWhenActive(cents({ max: MAX_RATE_CENTS }).default(0)),
 });
 
 export const listingSchema = profileSchema.pick(['city', 'postalCode']).shape({
@@ -54,13 +56,15 @@ export const listingSchema = profileSchema.pick(['city', 'postalCode']).shape({
     (bio) => [...(bio ?? '')].length >= MIN_BIO_LENGTH,
   ),
   careDescription: text('The description', MAX_BIO_LENGTH).required('Describe the care that you give.'),
-  photos: photoList().default([]).min(MIN_LISTING_PHOTOS, `Add at least ${MIN_LISTING_PHOTOS} photos.`),
+  photos: createPhotoListSchema()
+    .default([])
+    .min(MIN_LISTING_PHOTOS, `Add at least ${MIN_LISTING_PHOTOS} photos.`),
   homeType: choice(Object.keys(HOME_TYPE_LABELS), 'Choose your type of home.'),
   hasYard: yup.boolean().required('Say whether you have a yard.'),
   otherPets: yup.boolean().required('Say whether other pets live with you.'),
   maxDogWeightKg: weightKg().required('Enter the heaviest dog that you’ll take.'),
   address: line('The address', 200).required('Enter your street address.'),
-  position: position().required('Set where your home is.'),
+  position: createPositionSchema().required('Set where your home is.'),
   offers: yup
     .object({ boarding: stayOfferSchema, daycare: stayOfferSchema, walk: offerSchema })
     .test('active', 'Choose at least one service.', (offers) =>
@@ -68,32 +72,35 @@ export const listingSchema = profileSchema.pick(['city', 'postalCode']).shape({
     ),
 });
 
-const consent = (message) => yup.boolean().required(message).isTrue(message);
+const createConsentSchema = (message) => yup.boolean().required(message).isTrue(message);
 
 export const applicationSchema = listingSchema.shape({
-  idConsent: consent('We need your consent to verify your ID.'),
-  backgroundConsent: consent('We need your consent to run a background check.'),
+  idConsent: createConsentSchema('We need your consent to verify your ID.'),
+  backgroundConsent: createConsentSchema('We need your consent to run a background check.'),
 });
 
-const draftText = () =>
+const createDraftTextSchema = () =>
   yup.string().strict().max(MAX_DRAFT_TEXT_LENGTH, 'A draft can have up to ${max} characters in a field.');
-const draftNumber = () =>
-  yup.lazy((value) => (typeof value === 'number' ? yup.number() : draftText().nullable()));
-const draftOfferSchema = offerSchema.shape({ rateCents: draftNumber(), extraDogRateCents: draftNumber() });
+const createDraftNumberSchema = () =>
+  yup.lazy((value) => (typeof value === 'number' ? yup.number() : createDraftTextSchema().nullable()));
+const draftOfferSchema = offerSchema.shape({
+  rateCents: createDraftNumberSchema(),
+  extraDogRateCents: createDraftNumberSchema(),
+});
 
 /** The fields of `listingSchema` as typed. Only types and sizes are checked. */
 export const draftSchema = yup.object({
-  bio: draftText(),
-  careDescription: draftText(),
-  photos: photoList(),
-  homeType: draftText().nullable(),
+  bio: createDraftTextSchema(),
+  careDescription: createDraftTextSchema(),
+  photos: createPhotoListSchema(),
+  homeType: createDraftTextSchema().nullable(),
   hasYard: yup.boolean().nullable(),
   otherPets: yup.boolean().nullable(),
-  maxDogWeightKg: draftNumber(),
-  address: draftText(),
-  city: draftText(),
-  postalCode: draftText(),
-  position: position().default(undefined),
+  maxDogWeightKg: createDraftNumberSchema(),
+  address: createDraftTextSchema(),
+  city: createDraftTextSchema(),
+  postalCode: createDraftTextSchema(),
+  position: createPositionSchema().default(undefined),
   offers: yup
     .object({ boarding: draftOfferSchema, daycare: draftOfferSchema, walk: offerSchema })
     .default(undefined),
