@@ -52,3 +52,12 @@ test('people are paged', async () => {
 test('a person’s page lists their bookings in either role', async () => {
   for (const { id } of [owner, sitter]) assert.ok((await agent.get(`/people/${id}`)).text.includes(stay.id));
 });
+
+test('a search that reaches the match limit says so', async () => {
+  const createdAt = backend.clock.now();
+  await backend
+    .db('users')
+    .insert(Array.from({ length: 201 }, (_, index) => ({ email: `common${index}@example.com`, createdAt })));
+  assert.match((await agent.get('/search?query=common')).text, /stops at 200 people/);
+  assert.doesNotMatch((await agent.get('/search?query=common1')).text, /stops at/);
+});

@@ -4,12 +4,13 @@ import { PAGE_LIMIT } from '../core/paging.js';
 const BOOKING_ORDER_SQL = 'b.active desc, b.start_at desc, b.id desc';
 const UUID_IN_TEXT = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 const MIN_PHONE_DIGITS = 4;
+export const MAX_PEOPLE_MATCHES = 200;
 
 const toPrefixPattern = (text) => `${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Returns a query for users by id, by the last digits of the phone, or by the start of the e-mail or name words. */
-export function searchPeople(ctx, text) {
-  const people = ctx.db('users').whereNull('deletedAt').orderBy(['displayName', 'id']);
+function queryMatchingPeople(ctx, text) {
+  const people = ctx.db('users').whereNull('deletedAt');
   const id = UUID_IN_TEXT.exec(text)?.[0];
   if (id) return people.where({ id });
 
@@ -26,6 +27,17 @@ export function searchPeople(ctx, text) {
     ]);
   });
 }
+
+/**
+ * Returns a query for up to MAX_PEOPLE_MATCHES matches, by name. Each row has their number as `matchCount`.
+ * The CTE hides the limit from the planner, which would otherwise prefer a sequential scan to the indexes.
+ */
+export const searchPeople = (ctx, text) =>
+  ctx.db
+    .withMaterialized('matches', queryMatchingPeople(ctx, text))
+    .from(ctx.db('matches').limit(MAX_PEOPLE_MATCHES).as('people'))
+    .select('*', ctx.db.raw('count(*) over () as match_count'))
+    .orderBy(['displayName', 'id']);
 
 /** Returns a query for bookings with both parties' names: active ones first, then by latest start. */
 export const queryBookings = (ctx) =>

@@ -5,8 +5,9 @@ import { prepared } from '../core/database.js';
 import { PAGE_LIMIT_SQL } from '../core/listSql.js';
 import { localStamp } from '../core/zones.js';
 
+// IS TRUE keeps the planner from using this as an index condition, which would read the user's whole history.
 const IS_VISIBLE_SQL = `requested_at is not null
-  and (owner_id = :userId or (provider_id = :userId and (service_type <> 'walk' or confirmed_at is not null)))`;
+  and (owner_id = :userId or (provider_id = :userId and (service_type <> 'walk' or confirmed_at is not null))) is true`;
 
 // The active and the closed bookings that start nearest to now, so that a long history is never sorted.
 const buildNearestIdsSql = (side) => `

@@ -4,7 +4,7 @@ import { findUser } from '../../accounts/users.js';
 import { notFound } from '../../core/errors.js';
 import { findProvider } from '../../providers/profiles.js';
 import { createListSchema, pageNumber, readPage } from '../paging.js';
-import { queryUserBookings, searchBookings, searchPeople } from '../search.js';
+import { MAX_PEOPLE_MATCHES, queryUserBookings, searchBookings, searchPeople } from '../search.js';
 import { bookingPages } from './bookings.js';
 import { queryTickets } from './tickets.js';
 
@@ -47,6 +47,7 @@ export const searchSection = {
       load: async (ctx, { input: { query, page } }) => ({
         title: 'Find a person or a booking',
         searchText: query,
+        MAX_PEOPLE_MATCHES,
         results: query && {
           people: await readPage(searchPeople(ctx, query), page),
           bookings: await searchBookings(ctx, query),
