@@ -65,8 +65,7 @@ async function seedReReview(backend, provider) {
   await provider.ok.put('/application/listing', {
     ...listing,
     bio: `${listing.bio} We’ve just turned the sunroom into a nap room for guests.`,
-    // The park photo stays last, because scripted walks upload a walker's last photo.
-    photos: listing.photos.toSpliced(-1, 0, { id: photoId }),
+    photos: [...listing.photos, { id: photoId }],
   });
 }
 
