@@ -1,4 +1,4 @@
-// Each search condition matches an index in 010_care_tool.js.
+// Each search condition matches an index in 009_care_tool.js.
 import { PAGE_LIMIT } from '../core/paging.js';
 
 const BOOKING_ORDER_SQL = 'b.active desc, b.start_at desc, b.id desc';
