@@ -26,6 +26,13 @@ export async function authenticate(ctx, token) {
   return user;
 }
 
+const selectSession = prepared('select id from sessions where id = :sessionId');
+
+export async function assertSessionExists(ctx, sessionId) {
+  const [session] = await selectSession(ctx, { sessionId });
+  if (!session) throw signedOut();
+}
+
 async function issueTokens(tx, { sessionId, userId, replacesHash = null }) {
   const [accessToken, refreshToken] = [newToken(), newToken()];
   await tx.db('sessionTokens').insert({

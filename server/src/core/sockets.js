@@ -1,6 +1,6 @@
 import { MAX_BODY_BYTES } from '@maplehound/rules/limits';
 import { Server } from 'socket.io';
-import { SESSIONS_ENDED, authenticate } from '../accounts/sessions.js';
+import { SESSIONS_ENDED, assertSessionExists, authenticate } from '../accounts/sessions.js';
 import { findUser } from '../accounts/users.js';
 import { Refusal, signedOut, toRefusal } from './errors.js';
 import { createListener } from './live.js';
@@ -47,12 +47,12 @@ export function createSockets(ctx, httpServer, { clientEvents, relays }) {
     maxHttpBufferSize: MAX_BODY_BYTES,
     serveClient: false,
   });
-  const socketsOf = (userIds) =>
+  const getUserSockets = (userIds) =>
     userIds
       .flatMap((id) => [...(io.sockets.adapter.rooms.get(id) ?? [])])
       .map((id) => io.sockets.sockets.get(id));
   // Closing the transport makes a client reconnect, and so refetch whatever it missed.
-  const drop = (socket) => socket.conn.close();
+  const closeTransport = (socket) => socket.conn.close();
 
   io.use(async (socket, next) => {
     try {
@@ -66,16 +66,18 @@ export function createSockets(ctx, httpServer, { clientEvents, relays }) {
 
   io.on('connection', (socket) => {
     socket.join(socket.data.user.id);
+    // A SESSIONS_ENDED event that was delivered between the token lookup and the join has missed this socket.
+    assertSessionExists(ctx, socket.data.user.sessionId).catch(() => closeTransport(socket));
     serveEvents(ctx, socket, clientEvents);
   });
 
   function deliver({ event, userIds, ids }) {
-    const sockets = socketsOf(userIds);
+    const sockets = getUserSockets(userIds);
     if (sockets.length === 0) return;
     if (event === SESSIONS_ENDED) {
       return sockets
         .filter(({ data }) => !ids.sessionId || data.user.sessionId === ids.sessionId)
-        .forEach(drop);
+        .forEach(closeTransport);
     }
     // Payloads load side by side, but each socket hears them in the order they were committed.
     const payload = relays[event] ? relays[event](ctx, ids) : ids;
@@ -84,13 +86,16 @@ export function createSockets(ctx, httpServer, { clientEvents, relays }) {
         ([loaded]) => void (loaded && socket.emit(event, loaded)),
         (err) => {
           ctx.log.error({ err, event }, 'A live event could not be loaded');
-          drop(socket);
+          closeTransport(socket);
         },
       );
     }
   }
 
-  const listener = createListener(ctx, { onMessage: deliver, onGap: () => io.sockets.sockets.forEach(drop) });
+  const listener = createListener(ctx, {
+    onMessage: deliver,
+    onGap: () => io.sockets.sockets.forEach(closeTransport),
+  });
 
   return {
     open: listener.connect,
