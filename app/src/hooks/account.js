@@ -1,7 +1,6 @@
 import { stampAt } from '@maplehound/rules/time';
 import { useState } from 'react';
 import {
-  deleteMe,
   fetchCities,
   fetchConfig,
   fetchMe,
@@ -37,14 +36,7 @@ export function useUpdateMe() {
   );
 }
 
-export function useDeleteMe() {
-  const { eraseLocalAccount } = useRuntime();
-  const { id } = useMe();
-  return useApiMutation('delete your account', async (http) => {
-    await deleteMe(http);
-    await eraseLocalAccount(id);
-  });
-}
+export const useDeleteMe = () => useApiMutation('delete your account', useRuntime().deleteAccount);
 
 export const useRequestSignInCode = () => useApiMutation('sign in', requestSignInCode);
 

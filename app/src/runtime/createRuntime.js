@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, Linking } from 'react-native';
-import { refreshTokens, revokeSession } from '../api/account';
+import { deleteMe, refreshTokens, revokeSession } from '../api/account';
 import { createHttp, pingServer } from '../api/http';
 import { getQueryCacheKey, getRoleKey } from '../config/storageKeys';
 import { createBatchSender } from '../outbox/batchSender';
@@ -127,8 +127,22 @@ export function createRuntime(services) {
 
   async function signOut() {
     const { userId } = session.state.get();
+    // Closed first. Otherwise the server closes it too, and the socket reconnects with a revoked token.
+    socket.setUser(null);
     // Offline, the server cannot revoke the tokens. They are still erased from the device.
     await revokeSession(http).catch(() => {});
+    await eraseLocalAccount(userId);
+  }
+
+  async function deleteAccount() {
+    const { userId } = session.state.get();
+    socket.setUser(null);
+    try {
+      await deleteMe(http);
+    } catch (error) {
+      socket.setUser(session.state.get().userId);
+      throw error;
+    }
     await eraseLocalAccount(userId);
   }
 
@@ -147,7 +161,7 @@ export function createRuntime(services) {
     startListeners,
     restoreSession,
     removeQueryCache,
-    eraseLocalAccount,
+    deleteAccount,
     signOut,
   };
 }

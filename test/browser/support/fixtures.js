@@ -5,8 +5,7 @@ import { expectAccessible } from './assertions.js';
 
 export { expect };
 
-// Chromium logs these for every 4xx response and dropped connection, which tests cause on purpose. The last
-// appears when the server and the app close the socket at the same time, as both do at sign-out.
+// Chromium logs these for every 4xx response and dropped connection, which tests cause on purpose.
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to|WebSocket is already in CLOSING)/;
 const apiProxies = new WeakMap();
